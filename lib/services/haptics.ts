@@ -1,0 +1,4 @@
+export interface HapticsService {
+  /** Returns at once and never throws. */
+  playClickFeedback(): void;
+}

@@ -1,0 +1,7 @@
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  /** Resolves to null for an absent key, and rejects when the read fails. */
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItems(keys: readonly string[]): Promise<void>;
+}
