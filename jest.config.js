@@ -42,7 +42,10 @@ function createPhoneProject(platform) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setupPhone.ts',
+      '<rootDir>/test/mocks/registerLocationMocks.ts',
+    ],
   };
 }
 
