@@ -9,7 +9,7 @@ const USAGE = 'Usage: npm run --silent backup:inspect -- FILE (passphrase on sta
 
 async function readArchiveFile(filePath: string): Promise<BackupArchive> {
   const stats = await stat(filePath);
-  if (!stats.isFile()) throw new Error(`${filePath} is not a file`);
+  if (stats.isDirectory()) throw new Error(`${filePath} is a directory, not a zip file`);
   assertBackupSize(stats.size);
   return readBackupArchive(await readFile(filePath));
 }
