@@ -1,5 +1,5 @@
 import { applyFilters, type Biquad } from './filters';
-import { applyGain, toSampleCount, type Signal } from './signal';
+import { applyGain, toGain, toSampleCount, type Signal } from './signal';
 
 /** About the time over which the ear integrates energy, which makes short sounds comparable. */
 const WINDOW_MS = 100;
@@ -26,5 +26,5 @@ function measureLoudnessDb(signal: Signal): number {
 }
 
 export function normalizeLoudness(signal: Signal, loudnessDb: number): Signal {
-  return applyGain(signal, 10 ** ((loudnessDb - measureLoudnessDb(signal)) / 20));
+  return applyGain(signal, toGain(loudnessDb - measureLoudnessDb(signal)));
 }

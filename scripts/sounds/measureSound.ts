@@ -1,4 +1,4 @@
-import { measureRms, toMilliseconds } from './signal';
+import { measureRms, toMilliseconds, type Signal } from './signal';
 import { decodeWav } from './wav';
 
 const BAR_COUNT = 12;
@@ -11,12 +11,17 @@ export interface SoundMeasurement {
   waveform: number[];
 }
 
+/** Reads the middle third of the bar, because a longer average flattens a trill and a short gap. */
+function measureBarLevel(signal: Signal, barIndex: number): number {
+  const samplesPerBar = signal.length / BAR_COUNT;
+  const startIndex = Math.round((barIndex + 1 / 3) * samplesPerBar);
+  const endIndex = Math.round((barIndex + 2 / 3) * samplesPerBar);
+  return measureRms(signal.subarray(startIndex, endIndex));
+}
+
 export function measureSound(wavFile: Buffer): SoundMeasurement {
   const signal = decodeWav(wavFile);
-  const samplesPerBar = signal.length / BAR_COUNT;
-  const levels = Array.from({ length: BAR_COUNT }, (_, barIndex) =>
-    measureRms(signal.subarray(barIndex * samplesPerBar, (barIndex + 1) * samplesPerBar)),
-  );
+  const levels = Array.from({ length: BAR_COUNT }, (_, index) => measureBarLevel(signal, index));
   const maxLevel = Math.max(...levels);
   return {
     durationMs: Math.round(toMilliseconds(signal.length)),

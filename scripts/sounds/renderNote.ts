@@ -2,6 +2,7 @@ import { applyFilters, createLowPass } from './filters';
 import type { Modulation, Note } from './recipes/types';
 import {
   applyAttack,
+  applyCrescendo,
   applyDecay,
   applyGain,
   applyRelease,
@@ -43,7 +44,7 @@ function renderOscillator(note: Note, seed: number): Signal {
   const breathNoise = createBreathNoise(toSampleCount(note.durationMs), breathGain, seed);
   let phase = 0;
   return breathNoise.map((noiseSample, index) => {
-    const modulator = Math.cos((2 * Math.PI * modulation.rateHz * index) / SAMPLE_RATE_HZ);
+    const modulator = Math.sin((2 * Math.PI * modulation.rateHz * index) / SAMPLE_RATE_HZ);
     const frequencyHz =
       getFrequencyHz(note, toMilliseconds(index)) * (1 + modulation.pitchDepth * modulator);
     const amplitude = 1 - (modulation.amplitudeDepth * (1 - modulator)) / 2;
@@ -55,7 +56,8 @@ function renderOscillator(note: Note, seed: number): Signal {
 }
 
 export function renderNote(note: Note, seed: number): Signal {
-  const { attackMs, decayMs = Infinity, releaseMs } = note;
+  const { attackMs, decayMs = Infinity, crescendoDb = 0, releaseMs } = note;
   const attacked = applyAttack(renderOscillator(note, seed), attackMs);
-  return applyRelease(applyDecay(attacked, decayMs), releaseMs);
+  const sustained = applyCrescendo(applyDecay(attacked, decayMs), crescendoDb);
+  return applyRelease(sustained, releaseMs);
 }

@@ -11,6 +11,10 @@ export function toMilliseconds(sampleCount: number): number {
   return (sampleCount * 1000) / SAMPLE_RATE_HZ;
 }
 
+export function toGain(levelDb: number): number {
+  return 10 ** (levelDb / 20);
+}
+
 export function measurePeak(signal: Signal): number {
   return signal.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 }
@@ -51,6 +55,10 @@ export function applyAttack(signal: Signal, attackMs: number): Signal {
 
 export function applyDecay(signal: Signal, decayMs: number): Signal {
   return signal.map((sample, index) => sample * Math.exp(-toMilliseconds(index) / decayMs));
+}
+
+export function applyCrescendo(signal: Signal, crescendoDb: number): Signal {
+  return signal.map((sample, index) => sample * toGain((crescendoDb * index) / signal.length));
 }
 
 export function applyRelease(signal: Signal, releaseMs: number): Signal {

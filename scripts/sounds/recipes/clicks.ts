@@ -1,6 +1,6 @@
 import type { CategoryRecipes } from './types';
 
-const LOUDNESS_DB = -19;
+const LOUDNESS_DB = -18.5;
 const SOFT_LOUDNESS_DB = -26;
 
 /** A steel tongue in a plastic box. */

@@ -37,8 +37,8 @@ export const MARKER_RECIPES: CategoryRecipes<'marker'> = {
         noiseGain: 0.3,
         // The inharmonic partials make it metallic, and the close pair beats as a real bell does.
         resonances: [
-          { frequencyHz: 2093, decayMs: 160, gain: 1 },
-          { frequencyHz: 2100, decayMs: 160, gain: 0.25 },
+          { frequencyHz: 2093, decayMs: 145, gain: 1 },
+          { frequencyHz: 2100, decayMs: 145, gain: 0.25 },
           { frequencyHz: 3480, decayMs: 90, gain: 0.3 },
           { frequencyHz: 5650, decayMs: 70, gain: 0.45 },
           { frequencyHz: 8300, decayMs: 30, gain: 0.2 },
@@ -88,7 +88,7 @@ export const MARKER_RECIPES: CategoryRecipes<'marker'> = {
     ],
   },
   'marker-wood': {
-    durationMs: 168,
+    durationMs: 180,
     loudnessDb: LOUDNESS_DB,
     layers: [
       {
@@ -98,7 +98,7 @@ export const MARKER_RECIPES: CategoryRecipes<'marker'> = {
         burstMs: 0.4,
         noiseGain: 0.25,
         resonances: [
-          { frequencyHz: 920, decayMs: 27, gain: 1 },
+          { frequencyHz: 920, decayMs: 29, gain: 1 },
           { frequencyHz: 2360, decayMs: 13, gain: 0.35 },
           { frequencyHz: 3900, decayMs: 5, gain: 0.15 },
         ],

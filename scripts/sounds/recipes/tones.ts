@@ -1,7 +1,7 @@
 import type { CategoryRecipes } from './types';
 
 const LOUDNESS_DB = -10;
-const GENTLE_LOUDNESS_DB = -14;
+const GENTLE_LOUDNESS_DB = -13.5;
 
 const TONE = { type: 'note', startMs: 0, gain: 1, attackMs: 5, releaseMs: 40 } as const;
 
@@ -32,12 +32,12 @@ export const TONE_RECIPES: CategoryRecipes<'tone'> = {
   'tone-high': {
     durationMs: 190,
     loudnessDb: LOUDNESS_DB,
-    layers: [{ ...TONE, durationMs: 180, frequencyHz: 4435 }],
+    layers: [{ ...TONE, durationMs: 180, frequencyHz: 3520 }],
   },
   'tone-gentle': {
     durationMs: 490,
     loudnessDb: GENTLE_LOUDNESS_DB,
-    layers: [{ ...TONE, durationMs: 480, attackMs: 110, releaseMs: 340, frequencyHz: 988 }],
+    layers: [{ ...TONE, durationMs: 480, attackMs: 95, releaseMs: 380, frequencyHz: 1175 }],
   },
   'tone-double': {
     durationMs: 240,
@@ -53,10 +53,10 @@ export const TONE_RECIPES: CategoryRecipes<'tone'> = {
         durationMs: 520,
         releaseMs: 120,
         decayMs: 700,
-        frequencyHz: 1760,
+        frequencyHz: 2093,
         glide: [
-          { atMs: 50, frequencyHz: 1720 },
-          { atMs: 450, frequencyHz: 740 },
+          { atMs: 50, frequencyHz: 2050 },
+          { atMs: 450, frequencyHz: 830 },
         ],
         overtoneGains: [0.2],
       },

@@ -48,6 +48,8 @@ export interface Note {
   releaseMs: number;
   /** The time constant of an exponential decay. Without it the note sustains. */
   decayMs?: number;
+  /** How much the level rises from the start of the note to its end. */
+  crescendoDb?: number;
   /** The frequency at the start of the note. */
   frequencyHz: number;
   /** The frequencies that the note then passes through, in time order. The last one holds. */
