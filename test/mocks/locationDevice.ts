@@ -33,19 +33,19 @@ const fakeTimerClock: TestClock = {
  * controls. Call it before `createLocationService()`. Moving or waiting needs Jest's fake timers.
  */
 export function setUpLocationDevice() {
-  const { createCachedSample, ...routeControls } = createSimulatedRoute(
-    fakeTimerClock,
-    deliverSample,
-  );
-  const state = resetDeviceState(createCachedSample);
+  const route = createSimulatedRoute(fakeTimerClock, deliverSample);
+  const state = resetDeviceState(route.createCachedSample);
 
   function setForeground(isInForeground: boolean): void {
     state.isInForeground = isInForeground;
     if (isInForeground) restartPersistedService();
   }
 
+  // No spread here: Babel would compile it to Object.assign, which evaluates the getters once.
   return {
-    ...routeControls,
+    emitSample: route.emitSample,
+    emitCurrentPosition: route.emitCurrentPosition,
+    simulateMovement: route.simulateMovement,
     /** In the background on Android, this moves the clock without running JavaScript timers. */
     advanceTime: fakeTimerClock.advanceTime,
     /** Affects the location modules only, not `AppState` or the system service. */
