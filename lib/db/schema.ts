@@ -89,7 +89,7 @@ export const activeWalkSchema = z.object({
   startedAt: dateTimeSchema,
   accumulatedSec: z.int().min(0),
   segmentStartedAt: dateTimeSchema.optional(),
-  /** The latest instant that `accumulatedSec` and `distanceM` account for. */
+  /** The latest instant that the row accounts for. A paused walk ends here. */
   checkpointAt: dateTimeSchema,
   distanceM: z.number().min(0),
   note: z.string().optional(),
