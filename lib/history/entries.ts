@@ -1,0 +1,86 @@
+import type { TrainingSession, Walk } from '@/lib/db/schema';
+import { removeById } from '@/utils/collections';
+
+import { getDayNumber } from './days';
+
+interface EntryIndex {
+  id: string;
+  dogId: string;
+  startedAtMs: number;
+  /** The local day on which the entry started. */
+  dayNumber: number;
+}
+
+export type SessionEntry = EntryIndex & { type: 'session'; session: TrainingSession };
+export type WalkEntry = EntryIndex & { type: 'walk'; walk: Walk };
+
+/** A record with its start parsed once. Lists of entries are always sorted newest first. */
+export type HistoryEntry = SessionEntry | WalkEntry;
+
+export interface HistoryRecords {
+  sessions: readonly TrainingSession[];
+  walks: readonly Walk[];
+}
+
+function createSessionEntry(session: TrainingSession): SessionEntry {
+  const { id, dogId } = session;
+  const startedAtMs = Date.parse(session.startedAt);
+  return { type: 'session', id, dogId, startedAtMs, dayNumber: getDayNumber(startedAtMs), session };
+}
+
+function createWalkEntry(walk: Walk): WalkEntry {
+  const { id, dogId } = walk;
+  const startedAtMs = Date.parse(walk.startedAt);
+  return { type: 'walk', id, dogId, startedAtMs, dayNumber: getDayNumber(startedAtMs), walk };
+}
+
+export function createEntries({ sessions, walks }: HistoryRecords): HistoryEntry[] {
+  return [...sessions.map(createSessionEntry), ...walks.map(createWalkEntry)].sort(
+    (entry, other) => other.startedAtMs - entry.startedAtMs,
+  );
+}
+
+export function getRecords(entries: readonly HistoryEntry[]) {
+  return {
+    sessions: entries.filter((entry) => entry.type === 'session').map((entry) => entry.session),
+    walks: entries.filter((entry) => entry.type === 'walk').map((entry) => entry.walk),
+  };
+}
+
+/** Merges two sorted lists, because sorting a long history again would delay every save. */
+export function upsertEntries(
+  entries: readonly HistoryEntry[],
+  records: HistoryRecords,
+): HistoryEntry[] {
+  const changedEntries = createEntries(records);
+  const keptEntries = removeById(entries, changedEntries);
+  const segments: HistoryEntry[][] = [];
+  let keptIndex = 0;
+  for (const changedEntry of changedEntries) {
+    const segmentStart = keptIndex;
+    while ((keptEntries[keptIndex]?.startedAtMs ?? -Infinity) > changedEntry.startedAtMs) {
+      keptIndex += 1;
+    }
+    segments.push(keptEntries.slice(segmentStart, keptIndex), [changedEntry]);
+  }
+  return segments.flat().concat(keptEntries.slice(keptIndex));
+}
+
+export function filterByDog(entries: readonly HistoryEntry[], dogId: string): HistoryEntry[] {
+  return entries.filter((entry) => entry.dogId === dogId);
+}
+
+export function filterBySkill(entries: readonly HistoryEntry[], skillId: string): SessionEntry[] {
+  return entries.filter(
+    (entry): entry is SessionEntry => entry.type === 'session' && entry.session.skillId === skillId,
+  );
+}
+
+/** `walk` and the records of the other dogs on the same walk. */
+export function getWalkGroup(entries: readonly HistoryEntry[], walk: Walk): Walk[] {
+  if (walk.walkGroupId === undefined) return [walk];
+  const groupEntries = entries.filter(
+    (entry) => entry.type === 'walk' && entry.walk.walkGroupId === walk.walkGroupId,
+  );
+  return getRecords(groupEntries).walks;
+}
