@@ -8,6 +8,7 @@ const esmPackages = [
   '@rn-primitives',
   '@shopify/flash-list',
   'lucide-react-native',
+  'make-plural',
   'nativewind',
 ];
 
@@ -22,7 +23,7 @@ const logicProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/test/{lib,utils,scripts,config}/**/*.test.ts'],
   moduleNameMapper,
-  transformIgnorePatterns: ['/node_modules/(?!@noble/)'],
+  transformIgnorePatterns: ['/node_modules/(?!@noble/|make-plural/)'],
 };
 
 function createPhoneProject(platform) {
