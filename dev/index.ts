@@ -13,7 +13,7 @@ import { applyLaunchOptions } from './scenarios/applyLaunchOptions';
 import { createPreviewServices } from './services/createPreviewServices';
 import { PreviewShell } from './shell/PreviewShell';
 
-const MIN_SHELL_WIDTH_PX = 860;
+const MIN_SHELL_WIDTH_PX = 880;
 
 async function startApp() {
   await applyLaunchOptions(parseLaunchOptions(launchUrl));

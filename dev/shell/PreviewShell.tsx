@@ -1,6 +1,9 @@
 import './panel.css';
 import './shell.css';
 
+import { Figtree_500Medium } from '@expo-google-fonts/figtree/500Medium';
+import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
+import { useFonts } from 'expo-font';
 import { useCallback, useState } from 'react';
 
 import { launchUrl } from '../launchUrl';
@@ -12,6 +15,7 @@ import { WalkPanel } from './WalkPanel';
 
 /** The app runs in an iframe, so that its portals and window dimensions are those of a phone. */
 export function PreviewShell() {
+  useFonts({ Figtree_500Medium, Figtree_700Bold });
   const [launch, setLaunch] = useState({ url: launchUrl.href, count: 0 });
   const [controls, setControls] = useState<PreviewControls | null>(null);
 

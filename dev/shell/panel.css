@@ -1,21 +1,33 @@
 .panel {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 10px;
-  width: 400px;
+  flex: none;
+  width: 410px;
   max-height: 100%;
   padding: 20px 0;
   overflow-y: auto;
   scrollbar-width: thin;
 }
 
+/* The dev server loads Tailwind's reset only with the app, which runs in the iframe. */
+:where(.panel) * {
+  box-sizing: border-box;
+  margin: 0;
+  border: 0;
+  color: inherit;
+  font: inherit;
+}
+
 .panel h1 {
   font-size: 22px;
-  font-weight: 700;
+  font-family: Figtree_700Bold, sans-serif;
   line-height: 30px;
 }
 
-.panel h2 {
-  font-weight: 700;
+.panel h2,
+.panel strong {
+  font-family: Figtree_700Bold, sans-serif;
 }
 
 .panel p,
@@ -38,7 +50,7 @@
   border-radius: 10px;
   background: var(--fill);
   font-size: 13px;
-  font-weight: 600;
+  font-family: Figtree_700Bold, sans-serif;
   white-space: nowrap;
   cursor: pointer;
 }

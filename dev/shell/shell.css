@@ -18,7 +18,7 @@
   );
   color: light-dark(#09090b, #fafafa);
   font:
-    14px/20px system-ui,
+    14px/20px Figtree_500Medium,
     sans-serif;
 }
 
