@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
-const productFiles = ['index.ts', '{app,components,lib,utils}/**/*.{ts,tsx}'];
+const productFiles = ['index.ts', 'registerApp.tsx', '{app,components,lib,utils}/**/*.{ts,tsx}'];
 const pureLogic = ['backup', 'clicker', 'dogs', 'history', 'i18n', 'sounds', 'walk'].map(
   (name) => `lib/${name}`,
 );
@@ -78,7 +78,7 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
-            { target: 'index.ts', from: ['dev', 'scripts', 'test'] },
+            { target: ['index.ts', 'registerApp.tsx'], from: ['dev', 'scripts', 'test'] },
             {
               target: [
                 'app',

@@ -1,3 +1,4 @@
+const { fontFamilies } = require('./lib/theme/fonts');
 const { palettes } = require('./lib/theme/palette');
 
 /** @type {import('tailwindcss').Config} */
@@ -6,20 +7,14 @@ module.exports = {
   content: [`${__dirname}/{app,components}/**/*.{ts,tsx}`],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Each weight is a font file with its own family name, so `font-bold` selects a family.
+  // `font-bold` selects a font family, so it must not also set a weight.
   corePlugins: { fontWeight: false },
   theme: {
     colors: {
       transparent: 'transparent',
       ...Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
     },
-    fontFamily: {
-      normal: 'Figtree_400Regular',
-      medium: 'Figtree_500Medium',
-      semibold: 'Figtree_600SemiBold',
-      bold: 'Figtree_700Bold',
-      extrabold: 'Figtree_800ExtraBold',
-    },
+    fontFamily: fontFamilies,
     fontSize: {
       xs: ['12px', '16px'],
       sm: ['14px', '19px'],

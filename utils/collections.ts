@@ -25,3 +25,11 @@ export function removeById<Row extends { id: string }>(
   const removedIds = new Set(removedRows.map((row) => row.id));
   return rows.filter((row) => !removedIds.has(row.id));
 }
+
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
+export function sumNumbers(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}

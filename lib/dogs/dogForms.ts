@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from '@/lib/db/schema';
+import { getDayNumber } from '@/lib/history/days';
 import { getErrorOptions } from '@/lib/i18n/formErrors';
 
 import { normalizeName } from './names';
@@ -32,7 +33,9 @@ const dogFormSchema = z.object({
 });
 
 export function createDogFormSchema(getNowMs: () => number) {
-  return dogFormSchema.refine(({ birthDate }) => !birthDate || birthDate.getTime() <= getNowMs(), {
+  // By day, because a date picker's value also carries a time.
+  const isAfterToday = (date: Date) => getDayNumber(date.getTime()) > getDayNumber(getNowMs());
+  return dogFormSchema.refine(({ birthDate }) => !birthDate || !isAfterToday(birthDate), {
     path: ['birthDate'],
     ...getErrorOptions('errors.birthDateInFuture'),
   });

@@ -1,5 +1,5 @@
 import type { TrainingSession, Walk } from '@/lib/db/schema';
-import { removeById } from '@/utils/collections';
+import { groupBy, removeById } from '@/utils/collections';
 
 import { getDayNumber } from './days';
 
@@ -83,4 +83,13 @@ export function getWalkGroup(entries: readonly HistoryEntry[], walk: Walk): Walk
     (entry) => entry.type === 'walk' && entry.walk.walkGroupId === walk.walkGroupId,
   );
   return getRecords(groupEntries).walks;
+}
+
+/** Returns a lookup of the dogs that took part in an entry: several for a shared walk. */
+export function createEntryDogIdsLookup(entries: readonly HistoryEntry[]) {
+  const getGroupId = (entry: HistoryEntry) =>
+    entry.type === 'walk' ? entry.walk.walkGroupId : undefined;
+  const groups = groupBy(entries.filter(getGroupId), getGroupId);
+  return (entry: HistoryEntry) =>
+    (groups.get(getGroupId(entry)) ?? [entry]).map((member) => member.dogId);
 }

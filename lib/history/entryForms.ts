@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { MAX_NOTE_LENGTH } from '@/lib/db/schema';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/lib/db/schema';
+import { normalizeName } from '@/lib/dogs/names';
 import { getErrorOptions } from '@/lib/i18n/formErrors';
 import { parseNumber } from '@/utils/parseNumber';
 
@@ -40,7 +41,7 @@ export function getDurationText(durationSec: number): DurationText {
 export const sessionEditSchema = z.object({
   dogId: z.string(),
   /** A name, not an id, so that it can follow the session to another dog. */
-  skillName: z.string(),
+  skillName: z.string().overwrite(normalizeName).max(MAX_NAME_LENGTH, getErrorOptions('errors.nameTooLong')),
   rating: z.number().nullable(),
   note: noteField,
 });
@@ -50,6 +51,9 @@ const pastSessionSchema = sessionEditSchema.extend({
   durationSec: positiveDurationField,
   clickCount: z
     .string()
+    .trim()
+    // Digits only, because parseNumber reads "1,000" as 1.
+    .regex(/^\d+$/, getErrorOptions('errors.clickCountRange'))
     .transform(parseNumber)
     .pipe(
       z

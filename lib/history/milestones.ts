@@ -48,7 +48,8 @@ export function getCountedMilestones(
     clicks: totals.clickCount,
     streak: streakDays,
     walks: totals.walkCount,
-    distance: Math.round(totals.distanceM) / METRES_PER_UNIT[units],
+    // Rounded as a distance is displayed, so that a total that reads 10.00 reaches 10.
+    distance: Math.round((totals.distanceM / METRES_PER_UNIT[units]) * 100) / 100,
   });
   let pendingTargets = COUNTED_KINDS.flatMap((kind) =>
     TARGETS[kind].map((target) => ({ id: `${kind}-${target}`, kind, target })),

@@ -1,14 +1,14 @@
 import { I18n } from 'i18n-js';
-import * as pluralRules from 'make-plural/plurals';
+import { de, en, es, fr, it, ro } from 'make-plural/plurals';
 
 import type { Language } from '@/lib/db/schema';
 
-import de from './locales/de.json';
-import en from './locales/en.json';
-import es from './locales/es.json';
-import fr from './locales/fr.json';
-import it from './locales/it.json';
-import ro from './locales/ro.json';
+import deMessages from './locales/de.json';
+import enMessages from './locales/en.json';
+import esMessages from './locales/es.json';
+import frMessages from './locales/fr.json';
+import itMessages from './locales/it.json';
+import roMessages from './locales/ro.json';
 
 /** The dotted path of every string and of every set of plural forms. */
 type MessagePath<Messages> = {
@@ -17,7 +17,7 @@ type MessagePath<Messages> = {
     : `${Key}.${MessagePath<Messages[Key]>}`;
 }[keyof Messages & string];
 
-export type TranslationKey = MessagePath<typeof en>;
+export type TranslationKey = MessagePath<typeof enMessages>;
 export type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string;
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -29,7 +29,15 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   es: 'Español',
 };
 
-const messagesByLanguage = { en, fr, it, de, ro, es };
+const pluralRules = { en, fr, it, de, ro, es };
+const messagesByLanguage = {
+  en: enMessages,
+  fr: frMessages,
+  it: itMessages,
+  de: deMessages,
+  ro: roMessages,
+  es: esMessages,
+};
 
 export function createTranslate(language: Language, numberFormat: Intl.NumberFormat): Translate {
   const i18n = new I18n({ [language]: messagesByLanguage[language] }, { locale: language });

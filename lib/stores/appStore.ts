@@ -50,7 +50,6 @@ export function createAppStore(
     if (await repository.hasQuarantinedData()) return;
     await repository.deleteOtherGenerations();
     await dogStore.getState().deleteUnreferencedPhotos();
-    await services.files.clearCache();
   }
 
   async function writePhotos({ dataset, photos }: BackupContent): Promise<Dataset> {
@@ -72,8 +71,9 @@ export function createAppStore(
       }
       set({ status: 'ready' });
       await historyStore.getState().loadHistory();
-      // The next start-up tries again.
+      // The next start-up tries both again.
       await deleteUnusedData().catch(ignoreError);
+      await services.files.clearCache().catch(ignoreError);
     }
 
     function replaceData(content: BackupContent | null) {

@@ -121,8 +121,8 @@ export function createClickerStore(
       },
 
       undoClick() {
-        const { draft } = get();
-        if (!draft) return;
+        const { draft, summary } = get();
+        if (!draft || summary) return;
         const { lastClickAt, soundId } = undoStack.pop() ?? draft;
         const clickCount = draft.clickCount - 1;
         setDraft(clickCount > 0 ? { ...draft, lastClickAt, soundId, clickCount } : null);

@@ -31,6 +31,7 @@ export function createEntryActions(stores: DataStores) {
   /** Saves new records, then confirms the save or celebrates the milestones that it reaches. */
   async function addRecords(records: Partial<HistoryRecords>) {
     const { sessions = [], walks = [] } = records;
+    todayStore.getState().refreshToday();
     const dogIds = [...sessions, ...walks].map((record) => record.dogId);
     // Without the whole history, every milestone would look new.
     const canCelebrate = historyStore.getState().status === 'ready';

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ActiveWalk } from '@/lib/db/schema';
 import type { LocationSample } from '@/lib/services/location';
-import { createActiveWalk, endSegment, recoverWalk, startSegment } from '@/lib/walk/activeWalk';
+import { createActiveWalk, endSegment, getActiveDurationSec, recoverWalk, startSegment } from '@/lib/walk/activeWalk';
 import {
   addSample,
   type DistanceTracker,
@@ -68,7 +68,8 @@ export function createWalkStore(
 
   function getNotification(walk: ActiveWalk) {
     const { locale } = settingsStore.getState();
-    return describeWalk(walk, dogStore.getState().dogs, clock.getNowMs(), locale);
+    const durationSec = getActiveDurationSec(walk, clock.getNowMs());
+    return describeWalk(walk, dogStore.getState().dogs, durationSec, locale);
   }
 
   return createStore<WalkState>((set, get) => {
@@ -129,6 +130,8 @@ export function createWalkStore(
       ...IDLE_STATE,
 
       hydrate(walk) {
+        // The stored row is older than a walk that is being tracked.
+        if (segment) return;
         set({ ...IDLE_STATE, walk: walk && recoverWalk(walk), isRecovered: walk !== null });
       },
 

@@ -27,7 +27,7 @@ const lightPalette = {
   'neutral-fill': '#52525B',
   'neutral-fill-end': '#27272A',
   'on-fill': '#FFFFFF',
-  'on-fill-muted': '#FFFFFF24',
+  'on-fill-shade': '#00000033',
   star: '#F59E0B',
   'pad-start': '#8B5CF6',
   'pad-end': '#5B21B6',

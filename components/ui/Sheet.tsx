@@ -1,0 +1,115 @@
+import { PortalHost } from '@rn-primitives/portal';
+import { router, usePreventRemove } from 'expo-router';
+import { type ReactNode, useEffect, useId } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useLocale } from '@/lib/hooks/useSettings';
+
+import { DialogHostContext } from './Dialog';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const SLIDE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
+const DISMISS_DISTANCE = 90;
+const DISMISS_VELOCITY = 900;
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Stays visible above the keyboard while the content scrolls. */
+  footer?: ReactNode;
+  isDismissible?: boolean;
+  children: ReactNode;
+}
+
+function closeSheet() {
+  router.back();
+}
+
+/** The content of a route in the (sheets) group. */
+export function Sheet(props: SheetProps) {
+  const { title, subtitle, leading, footer, isDismissible = true, children } = props;
+  const { t } = useLocale();
+  const insets = useSafeAreaInsets();
+  const hostName = useId();
+  const offsetY = useSharedValue(useWindowDimensions().height);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+
+  useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
+  usePreventRemove(!isDismissible);
+
+  const dragGesture = usePanGesture({
+    enabled: isDismissible,
+    onUpdate: ({ translationY }) => {
+      'worklet';
+      offsetY.set(Math.max(0, translationY));
+    },
+    onDeactivate: ({ translationY, velocityY }) => {
+      'worklet';
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(closeSheet);
+      else offsetY.set(withTiming(0, SLIDE_TIMING));
+    },
+  });
+
+  return (
+    <DialogHostContext value={hostName}>
+      <View className="flex-1 bg-overlay" onAccessibilityEscape={closeSheet}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={{ flex: 1, justifyContent: 'flex-end' }}
+        >
+          <View className="grow" style={{ minHeight: insets.top + 8 }}>
+            {isDismissible && (
+              <Touchable aria-label={t('common.close')} className="grow" onPress={closeSheet} />
+            )}
+          </View>
+          <Animated.View style={[{ flexShrink: 1 }, slideStyle]}>
+            <View className="shrink rounded-t-3xl bg-card" style={{ paddingBottom: insets.bottom }}>
+              <GestureDetector gesture={dragGesture}>
+                <View className="gap-3 px-5 pb-3 pt-2.5">
+                  <View className="h-[5px] w-11 self-center">
+                    {isDismissible && <View className="flex-1 rounded-full bg-input" />}
+                  </View>
+                  <View className="flex-row items-center gap-3">
+                    {leading}
+                    <View className="flex-1">
+                      <Text role="heading" variant="title" numberOfLines={2}>
+                        {title}
+                      </Text>
+                      {subtitle && (
+                        <Text variant="secondary" numberOfLines={2}>
+                          {subtitle}
+                        </Text>
+                      )}
+                    </View>
+                  </View>
+                </View>
+              </GestureDetector>
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-5 pb-4 pt-1"
+              >
+                {children}
+              </ScrollView>
+              {footer && <View className="gap-1 px-5 pb-2">{footer}</View>}
+            </View>
+          </Animated.View>
+        </KeyboardAvoidingView>
+        <PortalHost name={hostName} />
+      </View>
+    </DialogHostContext>
+  );
+}

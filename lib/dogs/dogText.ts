@@ -1,0 +1,13 @@
+import type { Dog } from '@/lib/db/schema';
+import { getDayStart } from '@/lib/history/days';
+import type { Locale } from '@/lib/i18n/locale';
+import { formatAge } from '@/utils/formatAge';
+import { joinDetails } from '@/utils/formatText';
+
+/** "Golden Retriever · 7 months". Empty when the dog has neither a breed nor a birth date. */
+export function describeDog(dog: Dog, today: number, locale: Locale): string {
+  return joinDetails(
+    dog.breed,
+    dog.birthDate && formatAge(dog.birthDate, getDayStart(today), locale),
+  );
+}
