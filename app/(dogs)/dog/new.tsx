@@ -1,0 +1,5 @@
+import { DogEditor } from '@/components/dogs/DogEditor';
+
+export default function NewDogScreen() {
+  return <DogEditor />;
+}

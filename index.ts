@@ -1,0 +1,5 @@
+import { createDeviceServices } from '@/lib/services/expo/createDeviceServices';
+
+import { registerApp } from './registerApp';
+
+registerApp(createDeviceServices());
