@@ -1,0 +1,88 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/components/ui/Banner';
+import type { Dog } from '@/lib/db/schema';
+import { useFailureToast } from '@/lib/hooks/useFailureToast';
+import { useLocale } from '@/lib/hooks/useSettings';
+import { useStores } from '@/lib/hooks/useStores';
+
+function useIsFirstLessonDue(dog: Dog): boolean {
+  const { historyStore } = useStores();
+  const hasNoSession = useStore(
+    historyStore,
+    ({ status, entries }) =>
+      status === 'ready' &&
+      !entries.some((entry) => entry.type === 'session' && entry.dogId === dog.id),
+  );
+  return hasNoSession && !dog.isFirstLessonDismissed;
+}
+
+/** Sits above the pad, and scrolls on a small screen so that the pad keeps its minimum size. */
+export function ClickerNotices({ dog }: { dog: Dog }) {
+  const { services, clickerStore, dogStore, playerStore, settingsStore } = useStores();
+  const { t } = useLocale();
+  const reportFailure = useFailureToast();
+  const hasSoundFailed = useStore(playerStore, (state) => state.status === 'error');
+  const isSilentNoticeDue = useStore(
+    settingsStore,
+    ({ deviceFlags }) =>
+      services.audio.isMutedBySilentSwitch && !deviceFlags.hasDismissedSilentModeNotice,
+  );
+
+  // The lesson neither appears nor disappears during a session, since that would move the pad.
+  const isRunning = useStore(clickerStore, (state) => state.draft !== null);
+  const isLessonDue = useIsFirstLessonDue(dog);
+  const [isLessonShown, setIsLessonShown] = useState(isLessonDue);
+  if (!isRunning && isLessonShown !== isLessonDue) setIsLessonShown(isLessonDue);
+
+  function dismissLesson() {
+    reportFailure(
+      dogStore.getState().updateDogPreferences(dog.id, { isFirstLessonDismissed: true }),
+    );
+  }
+
+  if (!hasSoundFailed && !isSilentNoticeDue && !isLessonShown) return null;
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      className="shrink grow-0"
+      contentContainerClassName="gap-2"
+    >
+      {hasSoundFailed && (
+        <Banner
+          tone="destructive"
+          message={t('clicker.soundFailed')}
+          action={{ label: t('common.retry'), onPress: playerStore.getState().prepareSound }}
+        />
+      )}
+      {isSilentNoticeDue && (
+        <Banner
+          tone="streak"
+          icon={VolumeX}
+          message={t('clicker.silentMode')}
+          dismissal={{
+            label: t('common.dismiss'),
+            onPress: () => settingsStore.getState().setDeviceFlag('hasDismissedSilentModeNotice'),
+          }}
+        />
+      )}
+      {isLessonShown && (
+        <Banner
+          tone="primary"
+          icon={Lightbulb}
+          title={t('clicker.lesson.title')}
+          message={t('clicker.lesson.message')}
+          dismissal={{
+            label: t('clicker.lesson.dismiss'),
+            disabled: isRunning,
+            onPress: dismissLesson,
+          }}
+        />
+      )}
+    </ScrollView>
+  );
+}
