@@ -1,0 +1,68 @@
+import { BarChart } from '@/components/ui/BarChart';
+import type { BucketSeries } from '@/lib/history/buckets';
+import { getDayStart } from '@/lib/history/days';
+import { useCardContentWidth } from '@/lib/hooks/useCardContentWidth';
+import { useLocale } from '@/lib/hooks/useSettings';
+import type { ColorName } from '@/lib/theme/palette';
+import { sumNumbers } from '@/utils/collections';
+import { type DatePattern, formatDate } from '@/utils/formatDate';
+import { joinDetails } from '@/utils/formatText';
+
+const WEEK_DAY_COUNT = 7;
+const DATE_LABEL_WIDTH = 76;
+
+interface BucketChartProps {
+  series: BucketSeries;
+  /** One for each bucket. */
+  values: number[];
+  color: ColorName;
+  formatValue(value: number): string;
+}
+
+/** A bar chart over days, weeks or months, with its date labels and its spoken summary. */
+export function BucketChart({ series, values, color, formatValue }: BucketChartProps) {
+  const { unit, buckets } = series;
+  const locale = useLocale();
+  const { t } = locale;
+  const width = useCardContentWidth();
+  const isSingleWeek = unit === 'day' && buckets.length === WEEK_DAY_COUNT;
+
+  function formatBucketStart(bucketIndex: number, pattern: DatePattern): string {
+    return formatDate(getDayStart(buckets[bucketIndex]?.firstDay ?? 0), pattern, locale);
+  }
+
+  function getAxisLabel(bucketIndex: number): string {
+    if (isSingleWeek) return formatBucketStart(bucketIndex, 'weekdayInitial').toUpperCase();
+    return formatBucketStart(bucketIndex, unit === 'month' ? 'monthYearShort' : 'dayMonth');
+  }
+
+  function getBucketName(bucketIndex: number): string {
+    const date = formatBucketStart(bucketIndex, unit === 'month' ? 'monthYear' : 'dayMonth');
+    return unit === 'week' ? t('history.chart.weekOf', { date }) : date;
+  }
+
+  const highestValue = Math.max(...values);
+  const summary = t(highestValue > 0 ? 'history.chart.summary' : 'history.chart.emptySummary', {
+    first: getBucketName(0),
+    last: getBucketName(values.length - 1),
+    total: formatValue(sumNumbers(values)),
+    highest: formatValue(highestValue),
+    highestDate: getBucketName(values.lastIndexOf(highestValue)),
+  });
+
+  return (
+    <BarChart
+      // A touched bar belongs to one range, so another range starts afresh.
+      key={`${unit}-${buckets.length}`}
+      values={values}
+      width={width}
+      color={color}
+      summary={summary}
+      maxAxisLabelCount={isSingleWeek ? WEEK_DAY_COUNT : Math.floor(width / DATE_LABEL_WIDTH)}
+      getAxisLabel={getAxisLabel}
+      getBarDescription={(bucketIndex) =>
+        joinDetails(getBucketName(bucketIndex), formatValue(values[bucketIndex] ?? 0))
+      }
+    />
+  );
+}

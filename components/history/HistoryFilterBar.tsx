@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { ENTRY_TYPE_FILTERS, type Period } from '@/lib/history/filter';
+import { useHistoryFilter } from '@/lib/hooks/useHistory';
+import { useLocale } from '@/lib/hooks/useSettings';
+import type { Translate } from '@/lib/i18n/translate';
+
+export function getPeriodLabel(period: Period, t: Translate): string {
+  return period === 'all' ? t('history.allTime') : t('counts.days', { count: period });
+}
+
+export function HistoryFilterBar() {
+  const { t } = useLocale();
+  const { filter, updateFilter } = useHistoryFilter();
+  const periodLabel = getPeriodLabel(filter.period, t);
+  return (
+    <View className="-my-1 flex-row flex-wrap justify-end gap-x-2">
+      <SegmentedControl
+        label={t('history.type')}
+        values={ENTRY_TYPE_FILTERS}
+        selectedValue={filter.type}
+        getLabel={(type) => t(`history.types.${type}`)}
+        onChange={(type) => updateFilter({ type })}
+        className="grow"
+      />
+      <Chip
+        aria-label={t('history.changePeriod', { period: periodLabel })}
+        label={periodLabel}
+        trailing={<Icon icon={ChevronDown} size={16} />}
+        onPress={() => router.navigate('/history-period')}
+      />
+    </View>
+  );
+}
