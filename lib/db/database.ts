@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import type { Services } from '@/lib/services/services';
+import { ignoreError } from '@/utils/ignoreError';
 
 import {
   getKeyGeneration,
@@ -22,6 +23,34 @@ const parseManifest = createObjectParser(
 export class NewerStorageFormatError extends Error {
   constructor(formatVersion: number) {
     super(`Stored formatVersion ${formatVersion} is newer than ${STORAGE_FORMAT_VERSION}`);
+  }
+}
+
+/** Android accepts a larger value, and then fails every read of it. */
+const MAX_VALUE_BYTES = 2_000_000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+function serializeValue(valueName: string, value: unknown): string {
+  const text = JSON.stringify(value);
+  const canExceedLimit = text.length * MAX_BYTES_PER_CODE_UNIT > MAX_VALUE_BYTES;
+  if (canExceedLimit && new TextEncoder().encode(text).length > MAX_VALUE_BYTES) {
+    throw new RangeError(`The value of ${valueName} exceeds ${MAX_VALUE_BYTES} bytes`);
+  }
+  return text;
+}
+
+/** A rejected write can still take effect: iOS changes its in-memory copy before the file. */
+async function writeOrRevert<Value>(
+  write: (value: Value) => Promise<void>,
+  value: Value,
+  previousValue: Value,
+): Promise<void> {
+  try {
+    await write(value);
+  } catch (error) {
+    // The caller acts on the first error.
+    await write(previousValue).catch(ignoreError);
+    throw error;
   }
 }
 
@@ -75,7 +104,7 @@ export function createDatabase(
     const key = getKey(valueName);
     return value === null
       ? storage.removeItems([key])
-      : storage.setItem(key, JSON.stringify(value));
+      : storage.setItem(key, serializeValue(valueName, value));
   }
 
   async function readValue<Value>(valueName: string, parse: Parser<Value>): Promise<Value | null> {
@@ -108,9 +137,11 @@ export function createDatabase(
       parse: Parser<Value>,
       transform: (value: Value | null) => Value | null,
     ) =>
-      mutex.runExclusive(async () =>
-        writeValue(valueName, transform(await readValue(valueName, parse))),
-      ),
+      mutex.runExclusive(async () => {
+        const storedValue = await readValue(valueName, parse);
+        const write = (value: Value | null) => writeValue(valueName, value);
+        await writeOrRevert(write, transform(storedValue), storedValue);
+      }),
 
     listValueNames: (namePrefix: string) =>
       mutex.runExclusive(async () => {
@@ -125,9 +156,10 @@ export function createDatabase(
         const usedGenerations = listGenerations(await storage.getAllKeys());
         const generation = Math.max(getGeneration(), ...usedGenerations) + 1;
         for (const [valueName, value] of valuesByName) {
-          await storage.setItem(getStorageKey(generation, valueName), JSON.stringify(value));
+          const text = serializeValue(valueName, value);
+          await storage.setItem(getStorageKey(generation, valueName), text);
         }
-        await writeManifest(generation);
+        await writeOrRevert(writeManifest, generation, getGeneration());
         currentGeneration = generation;
       }),
 
