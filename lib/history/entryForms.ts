@@ -41,7 +41,10 @@ export function getDurationText(durationSec: number): DurationText {
 export const sessionEditSchema = z.object({
   dogId: z.string(),
   /** A name, not an id, so that it can follow the session to another dog. */
-  skillName: z.string().overwrite(normalizeName).max(MAX_NAME_LENGTH, getErrorOptions('errors.nameTooLong')),
+  skillName: z
+    .string()
+    .overwrite(normalizeName)
+    .max(MAX_NAME_LENGTH, getErrorOptions('errors.nameTooLong')),
   rating: z.number().nullable(),
   note: noteField,
 });
