@@ -3,7 +3,13 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ActiveWalk } from '@/lib/db/schema';
 import type { LocationSample } from '@/lib/services/location';
-import { createActiveWalk, endSegment, getActiveDurationSec, recoverWalk, startSegment } from '@/lib/walk/activeWalk';
+import {
+  createActiveWalk,
+  endSegment,
+  getActiveDurationSec,
+  recoverWalk,
+  startSegment,
+} from '@/lib/walk/activeWalk';
 import {
   addSample,
   type DistanceTracker,
