@@ -35,6 +35,7 @@ function createPhoneProject(platform) {
       '<rootDir>/test/{adapters,screens,acceptance}/**/*.test.{ts,tsx}',
       `<rootDir>/test/{adapters,screens,acceptance}/**/*.test.${platform}.{ts,tsx}`,
     ],
+    globalSetup: '<rootDir>/test/support/compileNativeStyles.js',
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper,
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
