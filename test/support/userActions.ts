@@ -1,6 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTime } from './renderApp';
+import { advanceTime, type TestApp } from './renderApp';
 
 type Name = string | RegExp;
 
@@ -29,4 +30,31 @@ export async function tapPad(tapCount = 1, intervalMs = 120): Promise<void> {
     await fireEvent(getPad(), 'responderEnd');
     await advanceTime(intervalMs);
   }
+}
+
+export async function longPressButton(name: Name): Promise<void> {
+  await fireEvent(screen.getByRole('button', { name }), 'longPress');
+  await advanceTime();
+}
+
+/** Opens the date or time field `label`, picks `value`, and closes the picker. */
+export async function pickDateTime(label: string, value: Date): Promise<void> {
+  await pressButton(label);
+  await fireEvent(screen.getByTestId('date-time-picker'), 'change', value);
+  await fireEvent(screen.getByTestId('date-time-picker'), 'close');
+  await advanceTime();
+}
+
+/** The navigation that Android's Back button and the iOS swipe request. */
+export async function navigateBack(): Promise<void> {
+  await act(() => router.back());
+  await advanceTime();
+}
+
+/** No timer fires while the app is in the background, as on a phone that suspends it. */
+export async function returnFromBackground({ system }: TestApp, durationMs: number): Promise<void> {
+  await act(() => system.setForeground(false));
+  jest.setSystemTime(Date.now() + durationMs);
+  await act(() => system.setForeground(true));
+  await advanceTime();
 }
