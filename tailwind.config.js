@@ -23,7 +23,6 @@ module.exports = {
       xl: ['19px', '25px'],
       '2xl': ['22px', '28px'],
       '3xl': ['26px', '32px'],
-      '4xl': ['38px', '46px'],
     },
     extend: {
       borderRadius: { xl: '14px', '2xl': '18px', '3xl': '28px' },

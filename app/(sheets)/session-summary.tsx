@@ -36,13 +36,15 @@ export default function SessionSummarySheet() {
   const [isDiscarding, setIsDiscarding] = useState(false);
   useCloseSheetUnless(clicker.summary !== null, clicker.continueSession);
   if (!draft || !summary || !dog) return null;
+  // Clicks made after leaving the sheet during a save would be lost when the save completes.
+  const isDecisionPending = clicker.summary !== null && (summary.isAutoEnded || saving.isPending);
 
   return (
     <Sheet
       title={t('clicker.summary.title', { name: dog.name })}
       subtitle={joinDetails(skill?.name, t(getSound(draft.soundId).nameKey))}
       leading={<DogAvatar dog={dog} size={58} />}
-      isDismissible={!clicker.summary?.isAutoEnded}
+      isDismissible={!isDecisionPending}
       footer={
         <>
           <SaveButton label={t('clicker.summary.save')} action={saving} />

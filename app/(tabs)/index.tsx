@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ClickerActions } from '@/components/clicker/ClickerActions';
 import { ClickerNotices } from '@/components/clicker/ClickerNotices';
@@ -29,9 +29,16 @@ export default function ClickerScreen() {
       }
       right={<StreakBadge dogId={dog.id} />}
     >
-      <View className="flex-1 gap-3 px-4 py-3">
+      {/* This part scrolls on a small screen. The pad never does, since a scroll would steal taps. */}
+      <ScrollView
+        alwaysBounceVertical={false}
+        className="shrink grow-0"
+        contentContainerClassName="gap-2.5 px-4 pb-1 pt-3"
+      >
         <ClickerNotices dog={dog} />
         <SkillChips dogId={dog.id} />
+      </ScrollView>
+      <View className="shrink-0 grow gap-3 px-4 pb-3 pt-2">
         <LiveSessionStats />
         <ClickerPad />
         <ClickerActions dog={dog} />

@@ -1,7 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
@@ -21,7 +21,6 @@ function useIsFirstLessonDue(dog: Dog): boolean {
   return hasNoSession && !dog.isFirstLessonDismissed;
 }
 
-/** Sits above the pad, and scrolls on a small screen so that the pad keeps its minimum size. */
 export function ClickerNotices({ dog }: { dog: Dog }) {
   const { services, clickerStore, dogStore, playerStore, settingsStore } = useStores();
   const { t } = useLocale();
@@ -45,13 +44,8 @@ export function ClickerNotices({ dog }: { dog: Dog }) {
     );
   }
 
-  if (!hasSoundFailed && !isSilentNoticeDue && !isLessonShown) return null;
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      className="shrink grow-0"
-      contentContainerClassName="gap-2"
-    >
+    <>
       {hasSoundFailed && (
         <Banner
           tone="destructive"
@@ -83,6 +77,6 @@ export function ClickerNotices({ dog }: { dog: Dog }) {
           }}
         />
       )}
-    </ScrollView>
+    </>
   );
 }

@@ -71,7 +71,7 @@ export function ClickerPad() {
       aria-label={t('clicker.pad')}
       accessibilityHint={t('clicker.padHint')}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      className="min-h-[140px] flex-1 items-center justify-center overflow-hidden rounded-3xl pb-4"
+      className="min-h-[120px] grow basis-0 items-center justify-center overflow-hidden rounded-3xl pb-4"
       onAccessibilityAction={handleActivation}
       onStartShouldSetResponder={() => true}
       onResponderStart={handleTouchDown}

@@ -16,7 +16,7 @@ export function SkillChips({ dogId }: { dogId: string }) {
   const selectedSkillId = useStore(clickerStore, (state) => state.selectedSkillId);
 
   return (
-    <View className="-my-1 flex-row gap-2">
+    <View className="-my-1 flex-row">
       {skills.length > 0 && (
         <ScrollView
           // Remounts, and so scrolls back to the start, when another skill comes first.
@@ -24,7 +24,7 @@ export function SkillChips({ dogId }: { dogId: string }) {
           horizontal
           showsHorizontalScrollIndicator={false}
           className="-ml-4 shrink grow-0"
-          contentContainerClassName="gap-2 pl-4"
+          contentContainerClassName="gap-2 pl-4 pr-2"
         >
           {skills.map(({ id, name }) => (
             <Chip
@@ -38,6 +38,7 @@ export function SkillChips({ dogId }: { dogId: string }) {
           ))}
         </ScrollView>
       )}
+      {skills.length > 0 && <View className="my-1 mr-2 w-px bg-border" />}
       <Chip
         aria-label={t('skills.add')}
         label={t(skills.length > 0 ? 'skills.label' : 'skills.add')}

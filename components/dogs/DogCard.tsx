@@ -16,6 +16,7 @@ import { filterByDog } from '@/lib/history/entries';
 import { filterByPeriod } from '@/lib/history/filter';
 import { getTotals } from '@/lib/history/totals';
 import { useEntries, useHistoryStatus, useToday } from '@/lib/hooks/useHistory';
+import { useIsNarrowScreen } from '@/lib/hooks/useScreenSize';
 import { useLocale } from '@/lib/hooks/useSettings';
 import type { ColorName } from '@/lib/theme/palette';
 import { cn } from '@/utils/cn';
@@ -44,6 +45,7 @@ export function DogCard({ dog, isActive, onPress }: DogCardProps) {
   const { t } = locale;
   const today = useToday();
   const totals = getTotals(filterByDog(filterByPeriod(useEntries(), 7, today), dog.id));
+  const isNarrow = useIsNarrowScreen();
   const description = describeDog(dog, today, locale);
 
   return (
@@ -58,11 +60,11 @@ export function DogCard({ dog, isActive, onPress }: DogCardProps) {
         onPress={onPress}
         onLongPress={() => router.navigate(`/dog/${dog.id}/edit`)}
       >
-        <View className="flex-row items-center gap-3 pb-3 pr-12">
-          <DogAvatar dog={dog} size={72} />
+        <View className="min-h-[84px] flex-row items-center gap-3 pb-3 pr-11">
+          <DogAvatar dog={dog} size={isNarrow ? 56 : 72} />
           <View className="flex-1">
             <View className="flex-row flex-wrap items-center gap-x-2">
-              <Text variant="heading" numberOfLines={2} className="shrink">
+              <Text variant="heading" numberOfLines={3} className="shrink">
                 {dog.name}
               </Text>
               {isActive && <Badge icon={Check} tone="primary" label={t('dogs.active')} />}

@@ -3,24 +3,46 @@ import { View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StatsCard } from '@/components/ui/StatsCard';
+import { Text } from '@/components/ui/Text';
 import { type Skill, SKILL_STAGES } from '@/lib/db/schema';
 import type { SessionEntry } from '@/lib/history/entries';
 import { getTotals } from '@/lib/history/totals';
+import { useDog } from '@/lib/hooks/useDogs';
 import { useFailureToast } from '@/lib/hooks/useFailureToast';
+import { useToday } from '@/lib/hooks/useHistory';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { useStores } from '@/lib/hooks/useStores';
-import { formatDate } from '@/utils/formatDate';
+import { formatDate, formatRelativeDay } from '@/utils/formatDate';
+import { joinDetails } from '@/utils/formatText';
+
+import { DogAvatar } from './DogAvatar';
 
 export function SkillOverview({ skill, entries }: { skill: Skill; entries: SessionEntry[] }) {
   const { skillActions } = useStores();
   const locale = useLocale();
   const { t, numberFormat } = locale;
+  const dog = useDog(skill.dogId);
+  const today = useToday();
   const reportFailure = useFailureToast();
   const { sessionCount, clickCount } = getTotals(entries);
   const masteredDate =
     skill.masteredAt && formatDate(Date.parse(skill.masteredAt), 'dayMonthYear', locale);
   return (
     <View className="gap-3">
+      <View className="flex-row items-center gap-3">
+        {dog && <DogAvatar dog={dog} size={56} />}
+        <View className="flex-1">
+          <Text role="heading" variant="title">
+            {skill.name}
+          </Text>
+          <Text variant="secondary">
+            {joinDetails(
+              dog?.name,
+              entries[0] && formatRelativeDay(entries[0].dayNumber, today, locale),
+            )}
+          </Text>
+        </View>
+      </View>
       <StatsCard
         stats={[
           { label: t('stats.sessions'), value: numberFormat.format(sessionCount) },

@@ -41,7 +41,7 @@ export function SkillRow({ progress }: { progress: SkillProgress }) {
         />
       }
       subtitle={subtitle}
-      trailing={<Sparkline values={recentRatings} minValue={1} maxValue={MAX_RATING} />}
+      figure={<Sparkline values={recentRatings} minValue={1} maxValue={MAX_RATING} />}
       onPress={() => router.navigate(`/skill/${skill.id}`)}
     />
   );

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useIsShortScreen } from '@/lib/hooks/useIsShortScreen';
+import { useIsShortScreen } from '@/lib/hooks/useScreenSize';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { usePalette } from '@/lib/hooks/useTheme';
 

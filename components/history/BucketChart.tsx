@@ -1,7 +1,7 @@
 import { BarChart } from '@/components/ui/BarChart';
 import type { BucketSeries } from '@/lib/history/buckets';
 import { getDayStart } from '@/lib/history/days';
-import { useCardContentWidth } from '@/lib/hooks/useCardContentWidth';
+import { useCardContentWidth } from '@/lib/hooks/useScreenSize';
 import { useLocale } from '@/lib/hooks/useSettings';
 import type { ColorName } from '@/lib/theme/palette';
 import { sumNumbers } from '@/utils/collections';

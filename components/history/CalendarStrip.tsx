@@ -4,7 +4,7 @@ import Svg, { Circle, G, Rect, Text as SvgText } from 'react-native-svg';
 import type { Bucket } from '@/lib/history/buckets';
 import { getDayStart } from '@/lib/history/days';
 import { CALENDAR_PAGE_DAY_COUNT } from '@/lib/history/historyView';
-import { useCardContentWidth } from '@/lib/hooks/useCardContentWidth';
+import { useCardContentWidth } from '@/lib/hooks/useScreenSize';
 import { useToday } from '@/lib/hooks/useHistory';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { usePalette } from '@/lib/hooks/useTheme';

@@ -5,6 +5,7 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Input } from '@/components/ui/Input';
+import { Text } from '@/components/ui/Text';
 import type { WalkFormInput } from '@/lib/history/entryForms';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { translateFieldError } from '@/lib/i18n/formErrors';
@@ -13,6 +14,11 @@ import { NoteInput } from './NoteInput';
 
 /** The fields that the session and walk forms name and shape alike. */
 type SharedInput = Pick<WalkFormInput, 'startedAt' | 'durationSec' | 'note'>;
+
+const DURATION_PARTS = [
+  { part: 'minutes', unitSymbol: 'min' },
+  { part: 'seconds', unitSymbol: 's' },
+] as const;
 
 export function StartFields() {
   const { t } = useLocale();
@@ -40,20 +46,25 @@ export function DurationField() {
   const { field, fieldState } = useController<SharedInput, 'durationSec'>({ name: 'durationSec' });
   const error = translateFieldError(fieldState.error, t);
   return (
-    <Field error={error}>
+    <Field label={t('entry.duration')} error={error}>
       <View className="flex-row gap-3">
-        {(['minutes', 'seconds'] as const).map((part) => (
-          <Field key={part} label={t(`entry.${part}`)} className="flex-1">
+        {DURATION_PARTS.map(({ part, unitSymbol }) => (
+          <View key={part} className="flex-1">
             <Input
               ref={part === 'minutes' ? field.ref : undefined}
               aria-label={t(`entry.${part}`)}
               inputMode="decimal"
               selectTextOnFocus
               hasError={error !== undefined}
+              trailing={
+                <Text aria-hidden className="pr-3.5 text-muted-foreground">
+                  {unitSymbol}
+                </Text>
+              }
               value={field.value[part]}
               onChangeText={(text) => field.onChange({ ...field.value, [part]: text })}
             />
-          </Field>
+          </View>
         ))}
       </View>
     </Field>

@@ -43,8 +43,8 @@ function SessionRow({ entry, dogs }: EntryRowProps<SessionEntry>) {
       title={title}
       badge={<DogAvatarStack dogs={dogs} size={22} />}
       subtitle={subtitle}
-      trailing={rating !== undefined && <RatingStars rating={rating} />}
-      hasChevron={false}
+      figure={rating !== undefined && <RatingStars rating={rating} />}
+      trailing={null}
       onPress={() => router.navigate(`/entry/${entry.id}`)}
     />
   );
@@ -68,8 +68,8 @@ function WalkRow({ entry, dogs }: EntryRowProps<WalkEntry>) {
       title={t('history.walk')}
       badge={<DogAvatarStack dogs={dogs} size={22} />}
       subtitle={subtitle}
-      trailing={<Text variant="label">{distance}</Text>}
-      hasChevron={false}
+      figure={<Text variant="label">{distance}</Text>}
+      trailing={null}
       onPress={() => router.navigate(`/entry/${entry.id}`)}
     />
   );

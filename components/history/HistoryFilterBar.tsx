@@ -19,7 +19,7 @@ export function HistoryFilterBar() {
   const { filter, updateFilter } = useHistoryFilter();
   const periodLabel = getPeriodLabel(filter.period, t);
   return (
-    <View className="-my-1 flex-row flex-wrap justify-end gap-x-2">
+    <View className="-my-1 flex-row flex-wrap justify-end gap-x-1.5">
       <SegmentedControl
         label={t('history.type')}
         values={ENTRY_TYPE_FILTERS}

@@ -6,6 +6,7 @@ import { Mascot } from '@/components/dogs/Mascot';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { type Tone, TONES } from '@/components/ui/tones';
+import { useIsShortScreen } from '@/lib/hooks/useScreenSize';
 import { cn } from '@/utils/cn';
 
 interface EmptyStateProps {
@@ -20,20 +21,22 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, tone = 'primary', title, message, children }: EmptyStateProps) {
   const { background, color } = TONES[tone];
+  const isShort = useIsShortScreen();
   return (
     <View className="grow items-center justify-center gap-2 px-2 py-4">
       <View className="mb-2">
         <View
           className={cn(
-            'size-32 items-center justify-end overflow-hidden rounded-full',
+            'items-center justify-end overflow-hidden rounded-full',
+            isShort ? 'size-24' : 'size-32',
             background,
           )}
         >
-          <Mascot size={120} />
+          <Mascot size={isShort ? 90 : 120} />
         </View>
         <View
           className={cn(
-            'absolute -bottom-1 -right-2 size-12 items-center justify-center rounded-full border-4 border-background',
+            'absolute -bottom-2 -right-4 size-12 items-center justify-center rounded-full border-4 border-background',
             background,
           )}
         >

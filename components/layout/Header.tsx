@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useLocale } from '@/lib/hooks/useSettings';
+import { cn } from '@/utils/cn';
 
 export interface HeaderProps {
   title?: string;
@@ -23,7 +24,7 @@ export function Header({ title, left, right }: HeaderProps) {
     >
       <View className="h-14 flex-row items-center px-2">
         {/* The sides share the spare width, which centres the title until it needs the room. */}
-        <View className="min-w-[72px] grow items-start">{left}</View>
+        <View className={cn('grow items-start', right ? 'min-w-[72px]' : 'min-w-12')}>{left}</View>
         {title && (
           <Text
             role="heading"
@@ -37,7 +38,9 @@ export function Header({ title, left, right }: HeaderProps) {
             {title}
           </Text>
         )}
-        <View className="min-w-[72px] grow items-end">{right}</View>
+        <View className={cn('grow items-end', right ? 'min-w-[72px]' : 'w-12 shrink-[100]')}>
+          {right}
+        </View>
       </View>
     </View>
   );

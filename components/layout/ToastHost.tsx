@@ -53,12 +53,12 @@ function ToastView({ toast }: { toast: Toast }) {
   return (
     <Animated.View
       entering={FadeInUp}
-      style={{ position: 'absolute', top, left: 12, right: 12, pointerEvents: 'none' }}
+      style={{ position: 'absolute', top, left: 8, right: 8, pointerEvents: 'none' }}
     >
       <View
         role="alert"
-        className={cn('flex-row items-center gap-3 self-center rounded-2xl px-4 py-3', background)}
-        style={{ boxShadow: `0 6px 18px ${usePalette().shadow}`, maxWidth: '100%' }}
+        className={cn('flex-row items-center min-h-14 gap-3 rounded-2xl px-4 py-3', background)}
+        style={{ boxShadow: `0 6px 18px ${usePalette().shadow}` }}
       >
         <Icon icon={icon} color="on-fill" size={detail ? 32 : 20} />
         <View className="shrink">

@@ -10,7 +10,7 @@ import type { ActiveWalk } from '@/lib/db/schema';
 import { useDogs } from '@/lib/hooks/useDogs';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { useStores } from '@/lib/hooks/useStores';
-import { useWalkDurationSec } from '@/lib/hooks/useWalkDurationSec';
+import { useWalkDurationSec, useWalkTitle } from '@/lib/hooks/useWalk';
 import { describeWalk } from '@/lib/walk/walkText';
 import { cn } from '@/utils/cn';
 import { joinDetails } from '@/utils/formatText';
@@ -18,6 +18,7 @@ import { joinDetails } from '@/utils/formatText';
 function WalkBarContent({ walk }: { walk: ActiveWalk }) {
   const locale = useLocale();
   const { title, body } = describeWalk(walk, useDogs(), useWalkDurationSec(walk), locale);
+  const shortTitle = useWalkTitle(walk);
   const isActive = walk.state === 'active';
   return (
     <Touchable
@@ -35,7 +36,7 @@ function WalkBarContent({ walk }: { walk: ActiveWalk }) {
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         className="flex-1 font-semibold text-on-fill"
       >
-        {title}
+        {shortTitle}
       </Text>
       <Text
         isTabular

@@ -7,8 +7,7 @@ import { useStore } from 'zustand';
 import { DogAvatarStack } from '@/components/dogs/DogAvatar';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { ListRow } from '@/components/ui/ListRow';
 import type { Dog } from '@/lib/db/schema';
 import { useDogs } from '@/lib/hooks/useDogs';
 import { useLocale, useSettings } from '@/lib/hooks/useSettings';
@@ -19,6 +18,23 @@ import { cn } from '@/utils/cn';
 import { formatNameList, joinDetails } from '@/utils/formatText';
 
 import { Waveform } from './Waveform';
+
+function PlaybackMarker({ isPlaying }: { isPlaying: boolean }) {
+  return (
+    <View
+      className={cn(
+        'size-[38px] items-center justify-center rounded-full',
+        isPlaying ? 'bg-primary-fill' : 'bg-muted',
+      )}
+    >
+      {isPlaying ? (
+        <Icon icon={Volume2} color="on-fill" size={18} />
+      ) : (
+        <Icon icon={Play} size={15} isFilled />
+      )}
+    </View>
+  );
+}
 
 interface SoundRowProps {
   sound: LibrarySound;
@@ -42,36 +58,19 @@ export function SoundRow({ sound, scopeDog, onChoose }: SoundRowProps) {
 
   return (
     <View className={cn('flex-row', isPlaying ? 'bg-primary-muted' : 'bg-card')}>
-      <Touchable
+      <ListRow
         aria-label={t('sounds.preview', { sound: name })}
         aria-busy={isPlaying}
         accessibilityHint={joinDetails(t(sound.hintKey), usage)}
-        className="min-h-[60px] flex-1 flex-row items-center gap-3 py-2 pl-3.5"
+        className="flex-1 pr-0"
+        leading={<PlaybackMarker isPlaying={isPlaying} />}
+        title={name}
+        badge={<DogAvatarStack dogs={usingDogs} size={22} />}
+        subtitle={t(sound.hintKey)}
+        figure={<Waveform levels={sound.waveform} color={isPlaying ? 'primary' : 'input'} />}
+        trailing={null}
         onPress={() => previewStore.getState().playPreview({ sound, volume: scopeChoice.volume })}
-      >
-        <View
-          className={cn(
-            'size-[38px] items-center justify-center rounded-full',
-            isPlaying ? 'bg-primary-fill' : 'bg-muted',
-          )}
-        >
-          {isPlaying ? (
-            <Icon icon={Volume2} color="on-fill" size={18} />
-          ) : (
-            <Icon icon={Play} size={15} isFilled />
-          )}
-        </View>
-        <View className="flex-1">
-          <View className="flex-row flex-wrap items-center gap-x-1.5">
-            <Text variant="label" className="shrink">
-              {name}
-            </Text>
-            <DogAvatarStack dogs={usingDogs} size={22} />
-          </View>
-          <Text variant="secondary">{t(sound.hintKey)}</Text>
-        </View>
-        <Waveform levels={sound.waveform} color={isPlaying ? 'primary' : 'input'} />
-      </Touchable>
+      />
       <IconButton
         role="radio"
         aria-checked={isChosen}

@@ -41,13 +41,14 @@ function getBarPath(centerX: number, width: number, height: number): string {
 export function BarChart(props: BarChartProps) {
   const { values, width, color, summary, maxAxisLabelCount } = props;
   const palette = usePalette();
-  const { numberFormat } = useLocale();
+  const { t, numberFormat } = useLocale();
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
 
   const growth = useSharedValue(0);
   const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growth.get() }] }));
   useEffect(() => growth.set(withTiming(1, { duration: 450 })), [growth]);
 
+  const isEmpty = values.every((value) => value === 0);
   const axisMaximum = getAxisMaximum(Math.max(...values));
   const plotWidth = width - 10 - numberFormat.format(axisMaximum).length * AXIS_CHARACTER_WIDTH;
   const slotWidth = plotWidth / values.length;
@@ -100,8 +101,18 @@ export function BarChart(props: BarChartProps) {
           <Path d={barPaths[touchedIndex ?? values.length - 1]} fill={palette[color]} />
         </Svg>
       </Animated.View>
-      {touchedIndex !== null && (
-        <View className="absolute -top-4 flex-row" style={{ width }}>
+      {isEmpty && (
+        <View
+          className="absolute items-center justify-center"
+          style={{ top: PLOT_TOP, width: plotWidth, height: PLOT_HEIGHT }}
+        >
+          <Text variant="secondary" className="bg-card px-2 text-center">
+            {t('history.chart.empty')}
+          </Text>
+        </View>
+      )}
+      {touchedIndex !== null && !isEmpty && (
+        <View className="absolute -top-2 flex-row" style={{ width }}>
           <View style={{ flexGrow: touchedIndex }} />
           <View className="shrink rounded-lg bg-foreground px-2 py-1">
             <Text className="font-semibold text-xs text-background">

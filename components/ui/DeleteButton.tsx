@@ -5,25 +5,28 @@ import { useLocale } from '@/lib/hooks/useSettings';
 
 import { Button } from './Button';
 import { ConfirmDialog } from './Dialog';
+import { IconButton } from './IconButton';
 
 export interface DeleteButtonProps {
   label: string;
   confirmTitle: string;
   confirmMessage: string;
+  isIconOnly?: boolean;
   onDelete(): Promise<void>;
 }
 
-export function DeleteButton({ label, confirmTitle, confirmMessage, onDelete }: DeleteButtonProps) {
+export function DeleteButton(props: DeleteButtonProps) {
+  const { label, confirmTitle, confirmMessage, isIconOnly, onDelete } = props;
   const { t } = useLocale();
   const [isConfirming, setIsConfirming] = useState(false);
+  const buttonProps = { icon: Trash, label, onPress: () => setIsConfirming(true) };
   return (
     <>
-      <Button
-        variant="destructiveLink"
-        icon={Trash}
-        label={label}
-        onPress={() => setIsConfirming(true)}
-      />
+      {isIconOnly ? (
+        <IconButton color="destructive" iconSize={20} {...buttonProps} />
+      ) : (
+        <Button variant="destructiveLink" {...buttonProps} />
+      )}
       {isConfirming && (
         <ConfirmDialog
           isDestructive

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { type PressableProps, View } from 'react-native';
 
+import { useIsNarrowScreen } from '@/lib/hooks/useScreenSize';
 import { cn } from '@/utils/cn';
 
 import { Icon } from './Icon';
@@ -16,15 +17,19 @@ interface RowContentProps {
   title: string;
   badge?: ReactNode;
   subtitle?: string;
+  /** A value or a small picture at the end of the row. */
+  figure?: ReactNode;
   isDestructive?: boolean;
 }
 
-function RowContent({ leading, title, badge, subtitle, isDestructive }: RowContentProps) {
+function RowContent({ leading, title, badge, subtitle, figure, isDestructive }: RowContentProps) {
+  // With little room, the figure joins the title's line and leaves the subtitle the full width.
+  const isNarrow = useIsNarrowScreen();
   return (
     <>
       {leading}
       <View className="shrink grow">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Text
             variant="label"
             className={cn('shrink', isDestructive ? 'text-destructive' : 'text-foreground')}
@@ -32,17 +37,20 @@ function RowContent({ leading, title, badge, subtitle, isDestructive }: RowConte
             {title}
           </Text>
           {badge}
+          {isNarrow && <View className="ml-auto">{figure}</View>}
         </View>
         {subtitle && <Text variant="secondary">{subtitle}</Text>}
       </View>
+      {!isNarrow && figure && <View>{figure}</View>}
     </>
   );
 }
 
 interface ListRowProps extends RowContentProps, Omit<PressableProps, 'children'> {
+  /** The current value of the setting that the row opens. */
   value?: string;
+  /** A chevron unless the row is destructive. Null removes it. */
   trailing?: ReactNode;
-  hasChevron?: boolean;
 }
 
 /** A row that opens a screen or runs an action. */
@@ -51,22 +59,17 @@ export function ListRow({
   title,
   badge,
   subtitle,
-  isDestructive,
   value,
-  trailing,
-  hasChevron = !isDestructive,
+  figure = value && <Text variant="secondary">{value}</Text>,
+  isDestructive,
+  trailing = !isDestructive && <Icon icon={ChevronRight} color="muted-foreground" size={18} />,
+  className,
   ...props
 }: ListRowProps) {
   return (
-    <Touchable className={ROW_CLASS_NAME} {...props}>
-      <RowContent {...{ leading, title, badge, subtitle, isDestructive }} />
-      {value && (
-        <Text variant="secondary" className="shrink text-right">
-          {value}
-        </Text>
-      )}
+    <Touchable className={cn(ROW_CLASS_NAME, className)} {...props}>
+      <RowContent {...{ leading, title, badge, subtitle, figure, isDestructive }} />
       {trailing}
-      {hasChevron && <Icon icon={ChevronRight} color="muted-foreground" size={18} />}
     </Touchable>
   );
 }
@@ -83,7 +86,7 @@ export function OptionRow({ isSelected, role = 'radio', ...props }: OptionRowPro
       role={role}
       aria-label={props.title}
       aria-checked={isSelected}
-      hasChevron={false}
+
       trailing={
         <View
           className={cn(

@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
           >
             <View
               className={cn(
-                'grow items-center justify-center rounded-[11px] border px-2.5',
+                'grow items-center justify-center rounded-[11px] border px-2',
                 isSelected ? 'border-border bg-segment' : 'border-transparent bg-transparent',
               )}
             >

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useLocale } from '@/lib/hooks/useSettings';
+import { cn } from '@/utils/cn';
 
 import { DialogHostContext } from './Dialog';
 import { Text } from './Text';
@@ -100,11 +101,11 @@ export function Sheet(props: SheetProps) {
               <ScrollView
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 px-5 pb-4 pt-1"
+                contentContainerClassName={cn('gap-3 px-5 pt-1', footer ? 'pb-1' : 'pb-4')}
               >
                 {children}
               </ScrollView>
-              {footer && <View className="gap-1 px-5 pb-2">{footer}</View>}
+              {footer && <View className="gap-1.5 px-5 pb-3 pt-3">{footer}</View>}
             </View>
           </Animated.View>
         </KeyboardAvoidingView>

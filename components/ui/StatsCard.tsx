@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useCardContentWidth } from '@/lib/hooks/useScreenSize';
 import { cn } from '@/utils/cn';
 
 import { Card } from './Card';
@@ -12,13 +13,21 @@ interface StatsCardProps {
   trailing?: ReactNode;
 }
 
-/** Above this many characters in a row of figures, they are set smaller to fit a narrow phone. */
-const MAX_FULL_SIZE_CHARACTER_COUNT = 14;
+const FIGURE_FONT_SIZE = 26;
+const LARGE_FIGURE_FONT_SIZE = 38;
+const TRAILING_WIDTH = 48;
+/** The width of a tabular digit, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.6;
 
 export function StatsCard({ stats, isLarge, trailing }: StatsCardProps) {
-  const characterCount = stats.map((stat) => stat.value).join('').length;
-  const regularSize =
-    characterCount > MAX_FULL_SIZE_CHARACTER_COUNT ? 'text-2xl leading-8' : 'text-3xl';
+  const columnWidth = (useCardContentWidth() - (trailing ? TRAILING_WIDTH : 0)) / stats.length;
+  const maxCharacterCount = Math.max(...stats.map(({ value }) => value.length));
+  const fullFontSize = isLarge ? LARGE_FIGURE_FONT_SIZE : FIGURE_FONT_SIZE;
+  // The figures shrink together, and the line height stays, so that the card never changes size.
+  const figureStyle = {
+    fontSize: Math.min(fullFontSize, columnWidth / (maxCharacterCount * CHARACTER_WIDTH_RATIO)),
+    lineHeight: Math.round(fullFontSize * 1.22),
+  };
   return (
     <Card className="shrink-0 flex-row items-center py-3">
       {stats.map(({ label, value }, statIndex) => (
@@ -34,7 +43,7 @@ export function StatsCard({ stats, isLarge, trailing }: StatsCardProps) {
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            className={isLarge ? 'text-4xl' : regularSize}
+            style={figureStyle}
           >
             {value}
           </Text>

@@ -15,8 +15,8 @@ import { useDogs } from '@/lib/hooks/useDogs';
 import { useFailureToast } from '@/lib/hooks/useFailureToast';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { useStores } from '@/lib/hooks/useStores';
+import { useWalkTitle } from '@/lib/hooks/useWalk';
 import { getWalkDogs } from '@/lib/walk/walkText';
-import { formatNameList } from '@/utils/formatText';
 
 import { DiscardWalkDialog } from './DiscardWalkDialog';
 import { PrivacyNote } from './PrivacyNote';
@@ -27,16 +27,16 @@ const CONTROL_PROPS = { className: 'min-h-[60px] flex-1 px-2', maxFontScale: COM
 
 export function WalkInProgress({ walk }: { walk: ActiveWalk }) {
   const { walkStore } = useStores();
-  const locale = useLocale();
-  const { t } = locale;
+  const { t } = useLocale();
   const reportFailure = useFailureToast();
   const dogs = getWalkDogs(walk, useDogs());
+  const title = useWalkTitle(walk);
   const { isRecovered, pauseWalk, resumeWalk, finishWalk, saveWalk } = useStore(walkStore);
   const [isDiscarding, setIsDiscarding] = useState(false);
 
   return (
     <TabScreen
-      title={formatNameList(dogs, locale)}
+      title={title}
       left={
         <View className="pl-1.5">
           <DogAvatarStack dogs={dogs} size={dogs.length > 1 ? 32 : 40} />
@@ -50,12 +50,12 @@ export function WalkInProgress({ walk }: { walk: ActiveWalk }) {
         />
       }
     >
-      <ScrollContent contentContainerClassName="pb-3">
+      <ScrollContent contentContainerClassName="pb-0">
         <WalkBanners />
         <WalkReadouts walk={walk} isRecovered={isRecovered} />
         <PrivacyNote />
       </ScrollContent>
-      <View className="flex-row gap-2.5 px-4 pb-4">
+      <View className="flex-row gap-2.5 px-4 pb-4 pt-3">
         {walk.state === 'active' ? (
           <Button
             {...CONTROL_PROPS}

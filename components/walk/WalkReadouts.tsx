@@ -14,7 +14,7 @@ import type { ActiveWalk } from '@/lib/db/schema';
 import { useLocationProblem } from '@/lib/hooks/useLocationProblem';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { useStores } from '@/lib/hooks/useStores';
-import { useWalkDurationSec } from '@/lib/hooks/useWalkDurationSec';
+import { useWalkDurationSec } from '@/lib/hooks/useWalk';
 import { formatWalkPace } from '@/lib/walk/walkText';
 import { formatDistance, formatDistanceValue } from '@/utils/formatDistance';
 import { formatDuration } from '@/utils/formatDuration';

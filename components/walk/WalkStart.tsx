@@ -17,7 +17,7 @@ import type { Dog } from '@/lib/db/schema';
 import { useAsyncAction } from '@/lib/hooks/useAsyncAction';
 import { useDogs } from '@/lib/hooks/useDogs';
 import { useLocationProblem, useOpenSystemSettings } from '@/lib/hooks/useLocationProblem';
-import { useIsShortScreen } from '@/lib/hooks/useIsShortScreen';
+import { useIsShortScreen } from '@/lib/hooks/useScreenSize';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { useStores } from '@/lib/hooks/useStores';
 import { toggleItem } from '@/utils/collections';
@@ -81,7 +81,7 @@ export function WalkStart({ activeDog }: { activeDog: Dog }) {
 
   return (
     <TabScreen title={t('tabs.walk')}>
-      <ScrollContent contentContainerClassName="pb-3">
+      <ScrollContent contentContainerClassName="pb-0">
         {hasStartFailed && <ErrorBanner message={t('walk.startFailed')} />}
         <WalkInvitation dogs={selectedDogs.length > 0 ? selectedDogs : dogs} />
         <Section title={t('walk.whoIsComing')}>
@@ -99,7 +99,7 @@ export function WalkStart({ activeDog }: { activeDog: Dog }) {
         </Section>
         <PrivacyNote />
       </ScrollContent>
-      <View className="px-4 pb-4">
+      <View className="px-4 pb-4 pt-3">
         <Button
           variant="walk"
           icon={Play}

@@ -38,12 +38,13 @@ export const SETTINGS_SCENES: Scene[] = [
     route: '/backup',
     scenario: 'sample',
     async run(driver, capture) {
-      // Slows the key derivation to a phone's pace, so that the wait can be captured.
-      const devTools = await driver.page.context().newCDPSession(driver.page);
-      await devTools.send('Emulation.setCPUThrottlingRate', { rate: 8 });
+      // A browser derives the key in a moment, so the timers are held to capture the wait.
+      await driver.page.clock.pauseAt(Date.now());
       await driver.createBackup(PASSPHRASE);
+      await driver.waitForText('backup.creating');
+      await driver.page.clock.runFor(60);
       await capture('backup-creating');
-      await devTools.send('Emulation.setCPUThrottlingRate', { rate: 1 });
+      await driver.page.clock.resume();
       await driver.waitForText('backup.readyTitle');
       await capture('backup-ready');
       await driver.pressButton('backup.save');

@@ -58,6 +58,7 @@ export const WALK_SCENES: Scene[] = [
       await driver.simulateMovement({ distanceM: 12_400, durationSec: 9000 });
       await capture('long-walk-limited-permissions');
       await driver.pressButton('walk.finish');
+      await driver.waitForText('walk.summary.save');
       await capture('long-walk-summary');
     },
   },

@@ -10,8 +10,9 @@ import { HistoryGate } from '@/components/history/HistoryGate';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { NotFoundScreen } from '@/components/layout/ProblemScreens';
 import { StackScreen } from '@/components/layout/Screen';
-import { Button } from '@/components/ui/Button';
+
 import { DeleteButton } from '@/components/ui/DeleteButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { filterBySkill } from '@/lib/history/entries';
 import { useSkill } from '@/lib/hooks/useDogs';
 import { useEntries } from '@/lib/hooks/useHistory';
@@ -29,29 +30,30 @@ export default function SkillScreen() {
   if (!skill) return <NotFoundScreen />;
 
   return (
-    <StackScreen title={skill.name}>
+    <StackScreen
+      right={
+        <View className="flex-row">
+          <IconButton
+            icon={Pencil}
+            iconSize={20}
+            color="primary"
+            label={t('skills.rename')}
+            onPress={() => router.navigate(`/rename-skill?skillId=${skill.id}`)}
+          />
+          <DeleteButton
+            isIconOnly
+            label={t('skills.delete')}
+            confirmTitle={t('skills.deleteTitle', { name: skill.name })}
+            confirmMessage={t('skills.deleteMessage')}
+            onDelete={() => skillActions.deleteSkill(skill).then(() => router.back())}
+          />
+        </View>
+      }
+    >
       <HistoryGate>
         <EntryList
           entries={entries}
-          ListHeaderComponent={
-            <View className="gap-1">
-              <SkillOverview skill={skill} entries={entries} />
-              <View className="flex-row flex-wrap justify-around">
-                <Button
-                  variant="link"
-                  icon={Pencil}
-                  label={t('skills.rename')}
-                  onPress={() => router.navigate(`/rename-skill?skillId=${skill.id}`)}
-                />
-                <DeleteButton
-                  label={t('skills.delete')}
-                  confirmTitle={t('skills.deleteTitle', { name: skill.name })}
-                  confirmMessage={t('skills.deleteMessage')}
-                  onDelete={() => skillActions.deleteSkill(skill).then(() => router.back())}
-                />
-              </View>
-            </View>
-          }
+          ListHeaderComponent={<SkillOverview skill={skill} entries={entries} />}
           ListEmptyComponent={
             <EmptyState
               icon={CircleDot}
