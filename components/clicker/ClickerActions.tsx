@@ -19,7 +19,8 @@ export function ClickerActions({ dog }: { dog: Dog }) {
   const isRunning = useStore(clickerStore, (state) => state.draft !== null);
   const soundName = t(getSoundChoice(useSettings(), dog).sound.nameKey);
   // The library opens on the scope that decides what the pad plays.
-  const soundsHref = dog.defaultSoundId ? `/sounds?dogId=${dog.id}` : '/sounds';
+  const hasOwnChoice = dog.defaultSoundId !== undefined || dog.volume !== undefined;
+  const soundsHref = hasOwnChoice ? `/sounds?dogId=${dog.id}` : '/sounds';
 
   return (
     <View className="flex-row gap-2.5">

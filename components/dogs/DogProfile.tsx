@@ -12,10 +12,10 @@ import type { Dog } from '@/lib/db/schema';
 import { describeDog } from '@/lib/dogs/dogText';
 import { getFeaturedMilestones } from '@/lib/history/milestones';
 import { getTotals } from '@/lib/history/totals';
-import { useFailureToast } from '@/lib/hooks/useFailureToast';
+
 import { useDogEntries, useMilestones, useSkillProgress, useToday } from '@/lib/hooks/useHistory';
 import { useLocale } from '@/lib/hooks/useSettings';
-import { useStores } from '@/lib/hooks/useStores';
+import { useStartTraining } from '@/lib/hooks/useStartTraining';
 import { formatTotalDistance } from '@/utils/formatDistance';
 
 import { DogAvatar } from './DogAvatar';
@@ -26,15 +26,9 @@ import { SkillRow } from './SkillRow';
 const FEATURED_MILESTONE_COUNT = 3;
 
 function SkillsSection({ dogId }: { dogId: string }) {
-  const { clickerStore } = useStores();
   const { t } = useLocale();
-  const reportFailure = useFailureToast();
+  const startTraining = useStartTraining(dogId);
   const skillProgress = useSkillProgress(dogId);
-
-  function startTraining() {
-    router.dismissTo('/');
-    reportFailure(clickerStore.getState().switchDog(dogId));
-  }
 
   if (skillProgress.length === 0) {
     return (

@@ -1,6 +1,7 @@
 import { BarChart } from '@/components/ui/BarChart';
 import type { BucketSeries } from '@/lib/history/buckets';
 import { getDayStart } from '@/lib/history/days';
+import { useToday } from '@/lib/hooks/useHistory';
 import { useCardContentWidth } from '@/lib/hooks/useScreenSize';
 import { useLocale } from '@/lib/hooks/useSettings';
 import type { ColorName } from '@/lib/theme/palette';
@@ -25,6 +26,8 @@ export function BucketChart({ series, values, color, formatValue }: BucketChartP
   const locale = useLocale();
   const { t } = locale;
   const width = useCardContentWidth();
+  const today = useToday();
+  const datePattern = unit === 'month' ? 'monthYear' : 'dayMonth';
   const isSingleWeek = unit === 'day' && buckets.length === WEEK_DAY_COUNT;
 
   function formatBucketStart(bucketIndex: number, pattern: DatePattern): string {
@@ -37,14 +40,14 @@ export function BucketChart({ series, values, color, formatValue }: BucketChartP
   }
 
   function getBucketName(bucketIndex: number): string {
-    const date = formatBucketStart(bucketIndex, unit === 'month' ? 'monthYear' : 'dayMonth');
+    const date = formatBucketStart(bucketIndex, datePattern);
     return unit === 'week' ? t('history.chart.weekOf', { date }) : date;
   }
 
   const highestValue = Math.max(...values);
   const summary = t(highestValue > 0 ? 'history.chart.summary' : 'history.chart.emptySummary', {
-    first: getBucketName(0),
-    last: getBucketName(values.length - 1),
+    first: formatBucketStart(0, datePattern),
+    last: formatDate(getDayStart(today), datePattern, locale),
     total: formatValue(sumNumbers(values)),
     highest: formatValue(highestValue),
     highestDate: getBucketName(values.lastIndexOf(highestValue)),

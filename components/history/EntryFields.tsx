@@ -22,7 +22,11 @@ const DURATION_PARTS = [
 
 export function StartFields() {
   const { t } = useLocale();
-  const { field } = useController<SharedInput, 'startedAt'>({ name: 'startedAt' });
+  const { field } = useController<SharedInput, 'startedAt'>({
+    name: 'startedAt',
+    // An end in the future is reported at the duration.
+    rules: { deps: 'durationSec' },
+  });
   return (
     <>
       <DateTimeField

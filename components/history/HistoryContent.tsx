@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo } from 'react';
@@ -11,6 +10,7 @@ import { createHistoryView } from '@/lib/history/historyView';
 import { useDogs } from '@/lib/hooks/useDogs';
 import { useEntries, useHistoryFilter, useToday } from '@/lib/hooks/useHistory';
 import { useLocale } from '@/lib/hooks/useSettings';
+import { useStartTraining } from '@/lib/hooks/useStartTraining';
 
 import { DistanceChartCard, TrainingChartCard } from './ChartCards';
 import { EntryList } from './EntryList';
@@ -18,6 +18,7 @@ import { HistoryFilterBar } from './HistoryFilterBar';
 import { StreakCard } from './StreakCard';
 
 function NoHistory() {
+  const startTraining = useStartTraining(useHistoryFilter().filter.dogId);
   const { t } = useLocale();
   return (
     <EmptyState
@@ -25,7 +26,7 @@ function NoHistory() {
       title={t('history.emptyTitle')}
       message={t('history.emptyMessage')}
     >
-      <Button label={t('profile.startTraining')} onPress={() => router.navigate('/')} />
+      <Button label={t('profile.startTraining')} onPress={startTraining} />
     </EmptyState>
   );
 }

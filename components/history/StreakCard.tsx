@@ -25,7 +25,7 @@ export function StreakCard({ streak, days }: { streak: Streak; days: Bucket[] })
           <Text variant="secondary">
             {streak.bestDays > 0
               ? t('streak.best', { days: t('counts.days', { count: streak.bestDays }) })
-              : t('streak.startHint')}
+              : t('streak.start')}
           </Text>
         </View>
       </View>

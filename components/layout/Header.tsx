@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { useIsNarrowScreen } from '@/lib/hooks/useScreenSize';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { cn } from '@/utils/cn';
 
@@ -17,18 +18,21 @@ export interface HeaderProps {
 }
 
 export function Header({ title, left, right }: HeaderProps) {
+  const isNarrow = useIsNarrowScreen();
   return (
     <View
       className="border-b border-border bg-card"
       style={{ paddingTop: useSafeAreaInsets().top }}
     >
       <View className="h-14 flex-row items-center px-2">
-        {/* The sides share the spare width, which centres the title until it needs the room. */}
-        <View className={cn('grow items-start', right ? 'min-w-[72px]' : 'min-w-12')}>{left}</View>
+        {/* Sides of equal size share the spare width, which centres the title until it needs the room. */}
+        <View className="grow items-start">
+          <View className={cn('items-start', right ? 'min-w-[72px]' : 'min-w-12')}>{left}</View>
+        </View>
         {title && (
           <Text
             role="heading"
-            variant="heading"
+            variant={isNarrow ? 'section' : 'heading'}
             numberOfLines={1}
             adjustsFontSizeToFit
             minimumFontScale={0.8}
@@ -38,9 +42,13 @@ export function Header({ title, left, right }: HeaderProps) {
             {title}
           </Text>
         )}
-        <View className={cn('grow items-end', right ? 'min-w-[72px]' : 'w-12 shrink-[100]')}>
-          {right}
-        </View>
+        {right ? (
+          <View className="grow items-end">
+            <View className="min-w-[72px] items-end">{right}</View>
+          </View>
+        ) : (
+          <View className="w-12 shrink-[100] grow" />
+        )}
       </View>
     </View>
   );

@@ -107,7 +107,7 @@ export function OptionRow({ isSelected, role = 'radio', ...props }: OptionRowPro
 export function ControlRow({ children, ...content }: RowContentProps & { children: ReactNode }) {
   return (
     <View className={cn(ROW_CLASS_NAME, 'flex-wrap content-center gap-y-0 py-1.5')}>
-      <View className="min-h-12 shrink grow flex-row items-center gap-3">
+      <View className="min-h-12 shrink grow basis-[120px] flex-row items-center gap-3">
         <RowContent {...content} />
       </View>
       {children}

@@ -46,3 +46,24 @@ export function filterByPeriod(
   const endIndex = entries.findIndex((entry) => entry.dayNumber <= today - period);
   return endIndex === -1 ? entries : entries.slice(0, endIndex);
 }
+
+export interface EntryScope {
+  dogIds: string[];
+  type: HistoryEntry['type'];
+  dayNumber: number;
+}
+
+/** The smallest change to `filter` that makes it include the entry. */
+export function widenFilter(
+  filter: HistoryFilter,
+  entry: EntryScope,
+  today: number,
+): HistoryFilter {
+  const includesDay = (period: Period) => period === 'all' || entry.dayNumber > today - period;
+  const includesDog = filter.dogId === null || entry.dogIds.includes(filter.dogId);
+  return {
+    dogId: includesDog ? filter.dogId : null,
+    type: filter.type === entry.type ? filter.type : 'all',
+    period: [filter.period, ...PERIODS].find(includesDay) ?? 'all',
+  };
+}

@@ -4,6 +4,6 @@ import type { Streak } from './streak';
 
 /** When yesterday ended a run, invites the user to extend it instead of showing a bare zero. */
 export function getStreakHeadline({ currentDays, openDays }: Streak, { t }: Locale): string {
-  if (currentDays > 0) return t('streak.length', { count: currentDays });
-  return openDays > 0 ? t('streak.extend', { count: openDays + 1 }) : t('streak.start');
+  if (openDays > currentDays) return t('streak.extend', { count: openDays + 1 });
+  return t('streak.length', { count: currentDays });
 }

@@ -47,6 +47,11 @@ export function createEntryActions(stores: DataStores) {
     else showToast({ type: 'success', messageKey: walks[0] ? 'walk.saved' : 'clicker.saved' });
   }
 
+  async function saveChanges(records: Partial<HistoryRecords>) {
+    await historyStore.getState().saveRecords(records);
+    noticeStore.getState().showToast({ type: 'success', messageKey: 'entry.changesSaved' });
+  }
+
   async function resolveSessionEdit({ dogId, skillName, rating, note }: SessionEdit) {
     const skill = skillName
       ? await skillStore.getState().findOrCreateSkill(dogId, skillName)
@@ -90,13 +95,13 @@ export function createEntryActions(stores: DataStores) {
 
     async editSession(session: TrainingSession, edit: SessionEdit) {
       const editedSession = { ...session, ...(await resolveSessionEdit(edit)) };
-      await historyStore.getState().saveRecords({ sessions: [editedSession] });
+      await saveChanges({ sessions: [editedSession] });
     },
 
     /** Also edits the records of the other dogs on the walk. */
     async editWalk(walk: Walk, figures: WalkFigures) {
       const walks = (await loadWalkGroup(walk)).map((member) => correctWalk(member, figures));
-      await historyStore.getState().saveRecords({ walks });
+      await saveChanges({ walks });
     },
 
     deleteSession: (session: TrainingSession) =>

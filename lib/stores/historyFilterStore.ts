@@ -1,19 +1,23 @@
 import { createStore } from 'zustand/vanilla';
 
 import { getActiveDog } from '@/lib/dogs/activeDog';
-import type { HistoryFilter } from '@/lib/history/filter';
+import { type EntryScope, type HistoryFilter, widenFilter } from '@/lib/history/filter';
 
 import type { DataStores } from './dataStores';
 
 interface HistoryFilterState {
   filter: HistoryFilter;
   updateFilter(changes: Partial<HistoryFilter>): void;
+  /** Widens the filter, so that an entry that was just added is not taken for lost. */
+  revealEntry(entry: EntryScope): void;
 }
 
-export function createHistoryFilterStore({ dogStore, settingsStore }: DataStores) {
+export function createHistoryFilterStore({ dogStore, settingsStore, todayStore }: DataStores) {
   const filterStore = createStore<HistoryFilterState>((set, get) => ({
     filter: { dogId: null, type: 'all', period: 7 },
     updateFilter: (changes) => set({ filter: { ...get().filter, ...changes } }),
+    revealEntry: (entry) =>
+      set({ filter: widenFilter(get().filter, entry, todayStore.getState().today) }),
   }));
 
   let followedDogId: string | null = null;

@@ -7,15 +7,16 @@ const MIN_PACE_DISTANCE_M = 50;
 
 export type WalkFigures = Pick<Walk, 'activeDurationSec' | 'distanceM' | 'note'>;
 
-/** Undefined below 50 m, where GPS noise would dominate the figure. */
+/** Not rounded. Undefined below 50 m, where GPS noise would dominate the figure. */
 export function getPaceSecPerKm(durationSec: number, distanceM: number): number | undefined {
   if (distanceM < MIN_PACE_DISTANCE_M) return undefined;
-  return Math.round(durationSec / (distanceM / 1000));
+  return durationSec / (distanceM / 1000);
 }
 
 /** Applies `figures` and what follows from them: the pace, and an end moved with the duration. */
 export function correctWalk(walk: Walk, figures: WalkFigures): Walk {
   const { activeDurationSec, distanceM } = figures;
+  const paceSecPerKm = getPaceSecPerKm(activeDurationSec, distanceM);
   const startedAtMs = Date.parse(walk.startedAt);
   const activeEndMs = startedAtMs + activeDurationSec * 1000;
   const shortenedByMs = Math.max(0, walk.activeDurationSec - activeDurationSec) * 1000;
@@ -26,7 +27,7 @@ export function correctWalk(walk: Walk, figures: WalkFigures): Walk {
     endedAt: new Date(endedAtMs).toISOString(),
     activeDurationSec,
     distanceM,
-    avgPaceSecPerKm: getPaceSecPerKm(activeDurationSec, distanceM),
+    avgPaceSecPerKm: paceSecPerKm && Math.round(paceSecPerKm),
     note: normalizeNote(figures.note),
   };
 }

@@ -55,5 +55,5 @@ test('check 4: a session for one dog leaves the other with an empty list and no 
 
   expect(getEntryLabels()).toEqual([]);
   expect(screen.getByText('No history yet')).toBeVisible();
-  expect(screen.getByText('Start a streak today')).toBeVisible();
+  expect(screen.getByText('0-day streak')).toBeVisible();
 });

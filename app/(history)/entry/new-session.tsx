@@ -6,13 +6,18 @@ import { EntryForm } from '@/components/history/EntryForm';
 import { RatingField, SessionDogField, SkillField } from '@/components/history/SessionFields';
 import { NotFoundScreen } from '@/components/layout/ProblemScreens';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { createPastSessionSchema, type PastSessionInput } from '@/lib/history/entryForms';
+import { getDayNumber } from '@/lib/history/days';
+import {
+  createPastSessionSchema,
+  type PastSessionInput,
+  type PastSession,
+} from '@/lib/history/entryForms';
 import { usePastEntryDefaults } from '@/lib/hooks/usePastEntryDefaults';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { useStores } from '@/lib/hooks/useStores';
 
 export default function PastSessionScreen() {
-  const { entryActions, services } = useStores();
+  const { entryActions, historyFilterStore, services } = useStores();
   const { t } = useLocale();
   const { dogId, fields } = usePastEntryDefaults();
   const form = useForm({
@@ -21,12 +26,20 @@ export default function PastSessionScreen() {
   });
   if (!dogId) return <NotFoundScreen />;
 
+  async function saveEntry(values: PastSession) {
+    await entryActions.addPastSession(values);
+    const dayNumber = getDayNumber(values.startedAt.getTime());
+    historyFilterStore
+      .getState()
+      .revealEntry({ type: 'session', dogIds: [values.dogId], dayNumber });
+  }
+
   return (
     <EntryForm
       title={t('history.addSession')}
       form={form}
       saveLabel={t('clicker.summary.save')}
-      onSave={entryActions.addPastSession}
+      onSave={saveEntry}
     >
       <SessionDogField />
       <StartFields />

@@ -12,7 +12,12 @@ import { EntryForm } from '@/components/history/EntryForm';
 import { NotFoundScreen } from '@/components/layout/ProblemScreens';
 import { ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { createWalkFormSchema, type WalkFormInput } from '@/lib/history/entryForms';
+import { getDayNumber } from '@/lib/history/days';
+import {
+  createWalkFormSchema,
+  type WalkFormInput,
+  type WalkFormValues,
+} from '@/lib/history/entryForms';
 import { useDogs } from '@/lib/hooks/useDogs';
 import { usePastEntryDefaults } from '@/lib/hooks/usePastEntryDefaults';
 import { useLocale } from '@/lib/hooks/useSettings';
@@ -47,7 +52,7 @@ function WalkDogsField() {
 }
 
 export default function PastWalkScreen() {
-  const { entryActions, services } = useStores();
+  const { entryActions, historyFilterStore, services } = useStores();
   const { t } = useLocale();
   const { dogId, fields } = usePastEntryDefaults();
   const form = useForm({
@@ -56,13 +61,19 @@ export default function PastWalkScreen() {
   });
   if (!dogId) return <NotFoundScreen />;
 
+  async function saveEntry(values: WalkFormValues) {
+    await entryActions.addPastWalk(values);
+    const dayNumber = getDayNumber(values.startedAt.getTime());
+    historyFilterStore.getState().revealEntry({ type: 'walk', dogIds: values.dogIds, dayNumber });
+  }
+
   return (
     <EntryForm
       title={t('history.addWalk')}
       form={form}
       saveLabel={t('walk.summary.save')}
       saveVariant="walk"
-      onSave={entryActions.addPastWalk}
+      onSave={saveEntry}
     >
       <WalkDogsField />
       <StartFields />

@@ -147,7 +147,7 @@ describe('the streak card', () => {
   test.each([
     ['2-day streak', 'Best so far: 3 days', [0, 1, 20, 21, 22]],
     ['Train or walk today to make it 3', 'Best so far: 2 days', [1, 2]],
-    ['Start a streak today', 'Best so far: 1 day', [2]],
+    ['0-day streak', 'Best so far: 1 day', [2]],
   ])('reads "%s" and "%s" for entries %j days ago', async (headline, best, dayCounts) => {
     await renderHistory({ sessions: createSessionsOnDays(...dayCounts) });
 

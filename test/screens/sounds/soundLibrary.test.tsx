@@ -131,7 +131,7 @@ describe('the sound of a dog', () => {
     await pressButton('Change sound, now Bell');
     expect(screen.getByText('Luna has a sound of their own: Bell.')).toBeVisible();
 
-    await pressButton('Use the sound for all dogs');
+    await pressButton('Use the shared sound');
 
     expect(screen.getByText('Luna uses the sound for all dogs: Box clicker.')).toBeVisible();
   });
@@ -207,7 +207,7 @@ describe('the volume', () => {
     await renderApp({ data, route: `/sounds?dogId=${DOG_ID}` });
     expect(screen.getByText('30%')).toBeVisible();
 
-    await pressButton('Use the volume for all dogs');
+    await pressButton('Use the shared volume');
 
     expect(screen.getByText('80%')).toBeVisible();
   });
