@@ -1,4 +1,6 @@
 import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { cssInterop } from 'nativewind';
+import { Image, Pressable, ScrollView, Text, TextInput, View } from 'react-native';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 
 import { StoresContext } from '@/lib/hooks/useStores';
@@ -15,6 +17,12 @@ import type { DatasetOverrides } from './records';
 import { seedDataset } from './testStores';
 
 injectData(jest.requireActual('@/node_modules/.cache/clickwag/nativeStyles.json'));
+
+// NativeWind skips this registration under Jest, and would then ignore every class.
+for (const component of [Image, Pressable, Text, TextInput, View]) {
+  cssInterop(component, { className: 'style' });
+}
+cssInterop(ScrollView, { className: 'style', contentContainerClassName: 'contentContainerStyle' });
 
 export type TestApp = Awaited<ReturnType<typeof renderApp>>;
 
