@@ -3,13 +3,14 @@ import { Figtree_500Medium } from '@expo-google-fonts/figtree/500Medium';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
-import { PortalHost } from '@rn-primitives/portal';
+
 import { useFonts } from 'expo-font';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
+import { DialogHost } from '@/components/ui/DialogHost';
 import { useStores } from '@/lib/hooks/useStores';
 
 import { AppTheme } from './AppTheme';
@@ -39,8 +40,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <AppTheme>
-          {children}
-          <PortalHost />
+          <DialogHost>{children}</DialogHost>
           <ToastHost />
         </AppTheme>
       </KeyboardProvider>

@@ -1,5 +1,5 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import { createContext, type ReactNode, use } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,11 +8,9 @@ import { useLocale } from '@/lib/hooks/useSettings';
 
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
+import { useDialogHostName } from './DialogHost';
 import { Text } from './Text';
 import { ThemeVariables } from './ThemeVariables';
-
-/** On iOS the root portal host is drawn under a modal route, so a sheet supplies its own. */
-export const DialogHostContext = createContext<string | undefined>(undefined);
 
 interface DialogProps {
   title: string;
@@ -23,9 +21,10 @@ interface DialogProps {
 /** Shown while it is mounted. The primitive closes it on Android's Back button. */
 function Dialog({ title, message, onClose, children }: DialogProps & { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const hostName = useDialogHostName();
   return (
     <AlertDialog.Root open onOpenChange={onClose} className="absolute">
-      <AlertDialog.Portal hostName={use(DialogHostContext)}>
+      <AlertDialog.Portal hostName={hostName}>
         <AlertDialog.Overlay aria-modal style={StyleSheet.absoluteFill}>
           <ThemeVariables className="flex-1">
             <View

@@ -1,6 +1,5 @@
-import { PortalHost } from '@rn-primitives/portal';
 import { router, usePreventRemove } from 'expo-router';
-import { type ReactNode, useEffect, useId } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -16,7 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { cn } from '@/utils/cn';
 
-import { DialogHostContext } from './Dialog';
+import { DialogHost } from './DialogHost';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -43,7 +42,7 @@ export function Sheet(props: SheetProps) {
   const { title, subtitle, leading, footer, isDismissible = true, children } = props;
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
-  const hostName = useId();
+
   const offsetY = useSharedValue(useWindowDimensions().height);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -64,7 +63,7 @@ export function Sheet(props: SheetProps) {
   });
 
   return (
-    <DialogHostContext value={hostName}>
+    <DialogHost>
       <View className="flex-1 bg-overlay" onAccessibilityEscape={closeSheet}>
         <KeyboardAvoidingView
           behavior="padding"
@@ -109,8 +108,7 @@ export function Sheet(props: SheetProps) {
             </View>
           </Animated.View>
         </KeyboardAvoidingView>
-        <PortalHost name={hostName} />
       </View>
-    </DialogHostContext>
+    </DialogHost>
   );
 }

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -10,30 +9,17 @@ import { useLocationProblem, useOpenSystemSettings } from '@/lib/hooks/useLocati
 import { useLocale } from '@/lib/hooks/useSettings';
 import { useStores } from '@/lib/hooks/useStores';
 
-/** A limit that the walk can go on with. Dismissing it lasts until the end of the walk. */
-function PermissionNotice({ icon, message }: { icon: LucideIcon; message: string }) {
-  const { t } = useLocale();
-  const openSettings = useOpenSystemSettings(null);
-  const [isDismissed, setIsDismissed] = useState(false);
-  if (isDismissed) return null;
-  return (
-    <Banner
-      tone="streak"
-      icon={icon}
-      message={message}
-      action={{ label: t('common.openSettings'), onPress: openSettings }}
-      dismissal={{ label: t('common.dismiss'), onPress: () => setIsDismissed(true) }}
-    />
-  );
-}
-
 export function WalkBanners() {
-  const { locationAccessStore, walkStore } = useStores();
+  const { locationAccessStore, settingsStore, walkStore } = useStores();
   const { t } = useLocale();
   const access = useStore(locationAccessStore, (state) => state.access);
   const { isRecovered, hasStartFailed, hasCheckpointFailed } = useStore(walkStore);
   const problem = useLocationProblem();
   const openSettings = useOpenSystemSettings(problem);
+  const settingsAction = { label: t('common.openSettings'), onPress: openSettings };
+  const { deviceFlags, setDeviceFlag } = useStore(settingsStore);
+  // Dismissed for this walk only, because it warns that distance can be lost.
+  const [isLockWarningDismissed, setIsLockWarningDismissed] = useState(false);
   const isMeasuring = access !== null && problem === null;
   return (
     <>
@@ -45,15 +31,32 @@ export function WalkBanners() {
           tone="destructive"
           icon={MapPinOff}
           message={t(`walk.problems.${problem}.banner`)}
-          action={{ label: t('common.openSettings'), onPress: openSettings }}
+          action={settingsAction}
         />
       )}
-      {isMeasuring && access.background !== 'granted' && (
-        <PermissionNotice icon={Lock} message={t('walk.foregroundOnly')} />
+      {isMeasuring && access.background !== 'granted' && !isLockWarningDismissed && (
+        <Banner
+          tone="streak"
+          icon={Lock}
+          message={t('walk.foregroundOnly')}
+          action={settingsAction}
+          dismissal={{ label: t('common.dismiss'), onPress: () => setIsLockWarningDismissed(true) }}
+        />
       )}
-      {isMeasuring && access.notifications !== 'granted' && (
-        <PermissionNotice icon={BellOff} message={t('walk.notificationsOff')} />
-      )}
+      {isMeasuring &&
+        access.notifications !== 'granted' &&
+        !deviceFlags.hasDismissedNotificationNotice && (
+          <Banner
+            tone="streak"
+            icon={BellOff}
+            message={t('walk.notificationsOff')}
+            action={settingsAction}
+            dismissal={{
+              label: t('common.dismiss'),
+              onPress: () => setDeviceFlag('hasDismissedNotificationNotice'),
+            }}
+          />
+        )}
     </>
   );
 }

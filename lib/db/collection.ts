@@ -33,13 +33,19 @@ export function createCollection<Row extends { id: string }>(
   return {
     splitIntoShards,
 
-    /** One read per shard, so that taps and draft writes run between the reads. */
     async loadAll(): Promise<Row[]> {
       const shards: Row[][] = [];
       for (const valueName of await database.listValueNames(name)) {
         shards.push((await database.read(valueName, parseRows)) ?? []);
       }
       return shards.flat();
+    },
+
+    async listShardIds(): Promise<string[]> {
+      const namePrefix = `${name}:`;
+      return (await database.listValueNames(namePrefix)).map((valueName) =>
+        valueName.slice(namePrefix.length),
+      );
     },
 
     async loadShard(shardId: string): Promise<Row[]> {

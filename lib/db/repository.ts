@@ -88,6 +88,16 @@ export function createRepository(
       };
     },
 
+    /** The UTC months that have a session or a walk, newest first. */
+    async listHistoryMonths(): Promise<string[]> {
+      const months = new Set([...(await sessions.listShardIds()), ...(await walks.listShardIds())]);
+      return [...months].sort().reverse();
+    },
+
+    async loadHistoryMonth(month: string) {
+      return { sessions: await sessions.loadShard(month), walks: await walks.loadShard(month) };
+    },
+
     /** Atomic. A null `dataset` leaves the app as it was at first run. */
     replaceDataset(dataset: Dataset | null): Promise<void> {
       if (!dataset) return database.switchGeneration(new Map());

@@ -109,6 +109,7 @@ export const settingsSchema = z.object({
 /** One-time prompts already shown on this phone. Backups omit them: a new phone must ask again. */
 export const deviceFlagsSchema = z.object({
   hasAskedBackgroundLocation: z.boolean().optional(),
+  hasDismissedNotificationNotice: z.boolean().optional(),
   hasDismissedSilentModeNotice: z.boolean().optional(),
 });
 

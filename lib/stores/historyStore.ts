@@ -38,11 +38,14 @@ export function createHistoryStore({
   const historyStore = createStore<HistoryState>((set, get) => {
     async function readEntries() {
       try {
-        const sessions = await repository.sessions.loadAll();
-        const walks = await repository.walks.loadAll();
         // The records of a quarantined dog stay in storage, but no screen can show them.
         const dogIds = new Set(dogStore.getState().dogs.map((dog) => dog.id));
-        const entries = createEntries({ sessions, walks }).filter(({ dogId }) => dogIds.has(dogId));
+        const entries: HistoryEntry[] = [];
+        // A month at a time, so that a tap never waits for more than one month's work.
+        for (const month of await repository.listHistoryMonths()) {
+          const monthEntries = createEntries(await repository.loadHistoryMonth(month));
+          entries.push(...monthEntries.filter(({ dogId }) => dogIds.has(dogId)));
+        }
         set({ status: 'ready', entries });
       } catch {
         set({ status: 'error', entries: [] });

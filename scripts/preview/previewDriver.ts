@@ -15,7 +15,8 @@ export function createPreviewDriver(page: Page, language: Language = 'en') {
 
   /** The last match is the topmost one: a dialog or a sheet comes after the screen under it. */
   function getControl(role: Role, name: string | RegExp) {
-    return page.getByRole(role, { name, exact: true }).last();
+    const isOutsideHiddenTab = page.locator(':not([inert] *)');
+    return page.getByRole(role, { name, exact: true }).and(isOutsideHiddenTab).last();
   }
 
   const pressButton = (...message: Message) => getControl('button', t(...message)).click();
