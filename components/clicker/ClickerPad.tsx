@@ -10,7 +10,6 @@ import { useStores } from '@/lib/hooks/useStores';
 
 import { PadDisc } from './PadDisc';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 const MAX_DISC_SIZE = 200;
 const CAPTION_CLEARANCE = 44;
 
@@ -70,7 +69,7 @@ export function ClickerPad() {
       role="button"
       aria-label={t('clicker.pad')}
       accessibilityHint={t('clicker.padHint')}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      accessibilityActions={[{ name: 'activate', label: t('clicker.padAction') }]}
       className="min-h-[120px] grow basis-0 items-center justify-center overflow-hidden rounded-3xl pb-4"
       onAccessibilityAction={handleActivation}
       onStartShouldSetResponder={() => true}

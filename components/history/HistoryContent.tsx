@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { Button } from '@/components/ui/Button';
 import { createEntryDogIdsLookup, type HistoryEntry } from '@/lib/history/entries';
-import { createHistoryView } from '@/lib/history/historyView';
+import { createHistoryScope, createHistoryView } from '@/lib/history/historyView';
 import { useDogs } from '@/lib/hooks/useDogs';
 import { useEntries, useHistoryFilter, useToday } from '@/lib/hooks/useHistory';
 import { useLocale } from '@/lib/hooks/useSettings';
@@ -56,9 +56,13 @@ export function HistoryContent() {
   const dogs = useDogs();
   const allEntries = useEntries();
   const today = useToday();
+  const scope = useMemo(
+    () => createHistoryScope(allEntries, filter.dogId, today, firstWeekday),
+    [allEntries, filter.dogId, today, firstWeekday],
+  );
   const view = useMemo(
-    () => createHistoryView(allEntries, filter, today, firstWeekday),
-    [allEntries, filter, today, firstWeekday],
+    () => createHistoryView(scope, filter.type, filter.period),
+    [scope, filter.type, filter.period],
   );
   const showsAllDogs = filter.dogId === null;
   const getEntryDogs = useMemo(() => {
@@ -66,6 +70,7 @@ export function HistoryContent() {
     const getDogIds = createEntryDogIdsLookup(allEntries);
     return (entry: HistoryEntry) => dogs.filter((dog) => getDogIds(entry).includes(dog.id));
   }, [showsAllDogs, allEntries, dogs]);
+  const hasHistory = scope.entries.length > 0;
   const hasEntries = view.entries.length > 0;
 
   return (
@@ -74,15 +79,13 @@ export function HistoryContent() {
       getEntryDogs={getEntryDogs}
       ListHeaderComponent={
         <View className="gap-3">
-          {view.hasHistory && <HistoryFilterBar />}
-          <StreakCard streak={view.streak} days={view.calendarDays} />
+          {hasHistory && <HistoryFilterBar />}
+          <StreakCard streak={scope.streak} days={view.calendarDays} />
           {hasEntries && filter.type !== 'walk' && <TrainingChartCard series={view.training} />}
           {hasEntries && filter.type !== 'session' && <DistanceChartCard series={view.walking} />}
         </View>
       }
-      ListEmptyComponent={
-        <View className="pt-4">{view.hasHistory ? <NoMatch /> : <NoHistory />}</View>
-      }
+      ListEmptyComponent={<View className="pt-4">{hasHistory ? <NoMatch /> : <NoHistory />}</View>}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { router, usePreventRemove } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -62,6 +62,12 @@ export function Sheet(props: SheetProps) {
     },
   });
 
+  // The keyboard shrinks the content area, and a sheet's text field comes last in it.
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  function revealFocusedField() {
+    if (KeyboardController.isVisible()) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <DialogHost>
       <View className="flex-1 bg-overlay" onAccessibilityEscape={closeSheet}>
@@ -98,6 +104,8 @@ export function Sheet(props: SheetProps) {
                 </View>
               </GestureDetector>
               <ScrollView
+                ref={scrollViewRef}
+                onLayout={revealFocusedField}
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
                 contentContainerClassName={cn('gap-3 px-5 pt-1', footer ? 'pb-1' : 'pb-4')}

@@ -57,5 +57,7 @@ export const system: SystemService = {
   hideSplashScreen() {
     // Browser tests wait for this attribute.
     document.body.dataset.appReady = 'true';
+    // The screen benchmark reads this mark.
+    performance.mark('app-ready');
   },
 };

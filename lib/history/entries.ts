@@ -9,6 +9,8 @@ interface EntryIndex {
   startedAtMs: number;
   /** The local day on which the entry started. */
   dayNumber: number;
+  /** Defined only for a walk with several dogs. */
+  walkGroupId?: string;
 }
 
 export type SessionEntry = EntryIndex & { type: 'session'; session: TrainingSession };
@@ -29,9 +31,17 @@ function createSessionEntry(session: TrainingSession): SessionEntry {
 }
 
 function createWalkEntry(walk: Walk): WalkEntry {
-  const { id, dogId } = walk;
+  const { id, dogId, walkGroupId } = walk;
   const startedAtMs = Date.parse(walk.startedAt);
-  return { type: 'walk', id, dogId, startedAtMs, dayNumber: getDayNumber(startedAtMs), walk };
+  return {
+    type: 'walk',
+    id,
+    dogId,
+    startedAtMs,
+    dayNumber: getDayNumber(startedAtMs),
+    walkGroupId,
+    walk,
+  };
 }
 
 export function createEntries({ sessions, walks }: HistoryRecords): HistoryEntry[] {
@@ -79,16 +89,12 @@ export function filterBySkill(entries: readonly HistoryEntry[], skillId: string)
 /** `walk` and the records of the other dogs on the same walk. */
 export function getWalkGroup(entries: readonly HistoryEntry[], walk: Walk): Walk[] {
   if (walk.walkGroupId === undefined) return [walk];
-  const groupEntries = entries.filter(
-    (entry) => entry.type === 'walk' && entry.walk.walkGroupId === walk.walkGroupId,
-  );
-  return getRecords(groupEntries).walks;
+  return getRecords(entries.filter((entry) => entry.walkGroupId === walk.walkGroupId)).walks;
 }
 
 /** Returns a lookup of the dogs that took part in an entry: several for a shared walk. */
 export function createEntryDogIdsLookup(entries: readonly HistoryEntry[]) {
-  const getGroupId = (entry: HistoryEntry) =>
-    entry.type === 'walk' ? entry.walk.walkGroupId : undefined;
+  const getGroupId = (entry: HistoryEntry) => entry.walkGroupId;
   const groups = groupBy(entries.filter(getGroupId), getGroupId);
   return (entry: HistoryEntry) =>
     (groups.get(getGroupId(entry)) ?? [entry]).map((member) => member.dogId);

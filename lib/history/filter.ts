@@ -21,11 +21,10 @@ export function filterByScope(
 ): HistoryEntry[] {
   if (dogId !== null) return filterByDog(entries, dogId);
   const seenGroupIds = new Set<string>();
-  return entries.filter((entry) => {
-    const groupId = entry.type === 'walk' ? entry.walk.walkGroupId : undefined;
-    if (groupId === undefined) return true;
-    const isFirstOfGroup = !seenGroupIds.has(groupId);
-    seenGroupIds.add(groupId);
+  return entries.filter(({ walkGroupId }) => {
+    if (walkGroupId === undefined) return true;
+    const isFirstOfGroup = !seenGroupIds.has(walkGroupId);
+    seenGroupIds.add(walkGroupId);
     return isFirstOfGroup;
   });
 }

@@ -2,7 +2,13 @@ import type { Weekday } from '@/lib/services/system';
 
 import { type Bucket, type BucketSeries, createBucketSeries } from './buckets';
 import type { HistoryEntry } from './entries';
-import { filterByPeriod, filterByScope, filterByType, type HistoryFilter } from './filter';
+import {
+  type EntryTypeFilter,
+  filterByPeriod,
+  filterByScope,
+  filterByType,
+  type Period,
+} from './filter';
 import { getStreak, type Streak } from './streak';
 
 export const CALENDAR_PAGE_DAY_COUNT = 7;
@@ -11,50 +17,57 @@ const MAX_CALENDAR_DAY_COUNT = 90;
 const MIN_WEEKLY_RANGE_DAYS = 29;
 const MIN_MONTHLY_RANGE_DAYS = 155;
 
-/** Everything that the History screen shows for one filter. */
-export interface HistoryView {
-  /** Whether the filtered dog has any entry, whatever the type and period. */
-  hasHistory: boolean;
+/** The part of History that depends on the dog alone, and that needs a pass over every entry. */
+export interface HistoryScope {
   entries: readonly HistoryEntry[];
   streak: Streak;
+  months: BucketSeries;
+  today: number;
+  firstWeekday: Weekday;
+}
+
+/** The part that depends on the type and period, and that reads only the period's entries. */
+export interface HistoryView {
+  entries: readonly HistoryEntry[];
   calendarDays: Bucket[];
   training: BucketSeries;
   walking: BucketSeries;
 }
 
-export function createHistoryView(
+export function createHistoryScope(
   allEntries: readonly HistoryEntry[],
-  { dogId, type, period }: HistoryFilter,
+  dogId: string | null,
   today: number,
   firstWeekday: Weekday,
+): HistoryScope {
+  const entries = filterByScope(allEntries, dogId);
+  const fromDay = Math.min(entries.at(-1)?.dayNumber ?? today, today - MIN_MONTHLY_RANGE_DAYS + 1);
+  const months = createBucketSeries(entries, { unit: 'month', fromDay, today, firstWeekday });
+  return { entries, streak: getStreak(entries, today), months, today, firstWeekday };
+}
+
+export function createHistoryView(
+  { entries, months, today, firstWeekday }: HistoryScope,
+  type: EntryTypeFilter,
+  period: Period,
 ): HistoryView {
-  const scopeEntries = filterByScope(allEntries, dogId);
-
   function createSeries(unit: BucketSeries['unit'], dayCount: number): BucketSeries {
-    const fromDay = today - dayCount + 1;
-    return createBucketSeries(scopeEntries, { unit, fromDay, today, firstWeekday });
+    return createBucketSeries(entries, {
+      unit,
+      fromDay: today - dayCount + 1,
+      today,
+      firstWeekday,
+    });
   }
 
-  function createChartSeries(): Pick<HistoryView, 'training' | 'walking'> {
-    if (period !== 'all') {
-      return {
-        training: createSeries('day', period),
-        walking: createSeries('week', Math.max(period, MIN_WEEKLY_RANGE_DAYS)),
-      };
-    }
-    const historyDayCount = today - (scopeEntries.at(-1)?.dayNumber ?? today) + 1;
-    const months = createSeries('month', Math.max(historyDayCount, MIN_MONTHLY_RANGE_DAYS));
-    return { training: months, walking: months };
-  }
-
+  const isAllTime = period === 'all';
   const calendarPageCount = Math.ceil(
-    (period === 'all' ? MAX_CALENDAR_DAY_COUNT : period) / CALENDAR_PAGE_DAY_COUNT,
+    (isAllTime ? MAX_CALENDAR_DAY_COUNT : period) / CALENDAR_PAGE_DAY_COUNT,
   );
   return {
-    hasHistory: scopeEntries.length > 0,
-    entries: filterByType(filterByPeriod(scopeEntries, period, today), type),
-    streak: getStreak(scopeEntries, today),
+    entries: filterByType(filterByPeriod(entries, period, today), type),
     calendarDays: createSeries('day', calendarPageCount * CALENDAR_PAGE_DAY_COUNT).buckets,
-    ...createChartSeries(),
+    training: isAllTime ? months : createSeries('day', period),
+    walking: isAllTime ? months : createSeries('week', Math.max(period, MIN_WEEKLY_RANGE_DAYS)),
   };
 }

@@ -33,11 +33,11 @@ const PHONE_CONTEXT_OPTIONS: BrowserContextOptions = {
 };
 
 /** Serves the export in dev/dist on a free loopback port, and launches Chromium. */
-export async function startPreviewBrowser(): Promise<PreviewBrowser> {
+export async function startPreviewBrowser(extraArguments: string[] = []): Promise<PreviewBrowser> {
   const serveExport = sirv(path.join(PREVIEW_ROOT, 'dist'), { single: true, dev: true });
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: CHROMIUM_ARGUMENTS,
+    args: [...CHROMIUM_ARGUMENTS, ...extraArguments],
   });
   const server = createServer(serveExport).listen(0, '127.0.0.1');
   await once(server, 'listening');
