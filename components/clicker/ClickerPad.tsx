@@ -70,8 +70,10 @@ export function ClickerPad() {
       aria-label={t('clicker.pad')}
       accessibilityHint={t('clicker.padHint')}
       accessibilityActions={[{ name: 'activate', label: t('clicker.padAction') }]}
-      className="min-h-[120px] grow basis-0 items-center justify-center overflow-hidden rounded-3xl pb-4"
+      className="min-h-[120px] grow basis-0 items-center justify-center overflow-hidden rounded-3xl pb-7"
+      // TalkBack sends the action and VoiceOver the tap.
       onAccessibilityAction={handleActivation}
+      onAccessibilityTap={handleActivation}
       onStartShouldSetResponder={() => true}
       onResponderStart={handleTouchDown}
       onResponderEnd={handleTouchUp}

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useIsShortScreen } from '@/lib/hooks/useScreenSize';
+import { useIsNarrowScreen, useIsShortScreen } from '@/lib/hooks/useScreenSize';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { usePalette } from '@/lib/hooks/useTheme';
 
@@ -51,7 +51,8 @@ function WelcomePicture({ size }: { size: number }) {
 /** What a tab shows while there is no dog. */
 export function WelcomeScreen() {
   const { t } = useLocale();
-  const isCompact = useIsShortScreen();
+  const isShort = useIsShortScreen();
+  const isCompact = useIsNarrowScreen() || isShort;
   return (
     <TabScreen title={t('appName')}>
       <ScrollContent contentContainerClassName="justify-center gap-2 px-5">

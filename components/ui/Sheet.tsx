@@ -16,7 +16,7 @@ import { useLocale } from '@/lib/hooks/useSettings';
 import { cn } from '@/utils/cn';
 
 import { DialogHost } from './DialogHost';
-import { Text } from './Text';
+import { COMPACT_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 const SLIDE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
@@ -91,14 +91,15 @@ export function Sheet(props: SheetProps) {
                   <View className="flex-row items-center gap-3">
                     {leading}
                     <View className="flex-1">
-                      <Text role="heading" variant="title" numberOfLines={2}>
+                      <Text
+                        role="heading"
+                        variant="title"
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                      >
                         {title}
                       </Text>
-                      {subtitle && (
-                        <Text variant="secondary" numberOfLines={2}>
-                          {subtitle}
-                        </Text>
-                      )}
+                      {subtitle && <Text variant="secondary">{subtitle}</Text>}
                     </View>
                   </View>
                 </View>
