@@ -9,7 +9,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressRing } from '@/components/ui/ProgressRing';
-import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { type Tone, TONES } from '@/components/ui/tones';
 import type { Milestone } from '@/lib/history/milestones';
 import { getMilestoneStatus, getMilestoneTitle } from '@/lib/history/milestoneText';
@@ -58,7 +58,7 @@ function MilestoneCard({ milestone }: { milestone: Milestone }) {
 }
 
 export function MilestoneGrid({ milestones }: { milestones: Milestone[] }) {
-  const hasLargeText = useWindowDimensions().fontScale > 1.3;
+  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
   return (
     <View className="-m-1 flex-row flex-wrap">
       {milestones.map((milestone) => (

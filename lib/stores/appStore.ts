@@ -21,8 +21,6 @@ interface AppState {
   deleteAllData(): Promise<void>;
 }
 
-export type AppStore = ReturnType<typeof createAppStore>;
-
 /** Loads and replaces the data as a whole. */
 export function createAppStore(
   stores: DataStores & { clickerStore: ClickerStore; walkStore: WalkStore },

@@ -26,8 +26,6 @@ interface HistoryState {
   deleteRecords(records: Partial<HistoryRecords>): Promise<void>;
 }
 
-export type HistoryStore = ReturnType<typeof createHistoryStore>;
-
 export function createHistoryStore({
   repository,
   dogStore,

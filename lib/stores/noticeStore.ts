@@ -21,8 +21,6 @@ interface NoticeState {
   setQuarantineNotice(isShown: boolean): void;
 }
 
-export type NoticeStore = ReturnType<typeof createNoticeStore>;
-
 export function createNoticeStore() {
   return createStore<NoticeState>((set) => ({
     toast: null,

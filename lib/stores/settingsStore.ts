@@ -17,8 +17,6 @@ interface SettingsState {
   setDeviceFlag(flag: keyof DeviceFlags): void;
 }
 
-export type SettingsStore = ReturnType<typeof createSettingsStore>;
-
 export function createSettingsStore({ services, repository }: StoreContext) {
   const mutex = new Mutex();
 

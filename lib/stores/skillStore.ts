@@ -16,8 +16,6 @@ interface SkillState {
   removeSkills(skills: Skill[]): Promise<void>;
 }
 
-export type SkillStore = ReturnType<typeof createSkillStore>;
-
 export function createSkillStore({ services, repository }: StoreContext) {
   const creationMutex = new Mutex();
 
