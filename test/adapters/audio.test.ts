@@ -66,6 +66,15 @@ describe('loading', () => {
     expect(audioState.players.every((player) => player.options.keepAudioSessionActive)).toBe(true);
   });
 
+  test('loads a playable sound when the audio session cannot be activated yet', async () => {
+    audioState.canActivateSession = false;
+
+    const sound = await audio.loadSound('click-box');
+    sound.play();
+
+    expect(getPlayingPlayers()).toHaveLength(1);
+  });
+
   test('resolves only after every player has loaded', async () => {
     const { onLoad } = await startSlowLoad();
 
@@ -204,6 +213,17 @@ describe('playback', () => {
     preview.release();
 
     expect(getUnreleasedPlayers().map((player) => player.source)).toEqual([1, 1, 1]);
+  });
+
+  test('handles the rejection of a rewind that is pending at release', () => {
+    const pendingSeek = Promise.reject(new Error('The shared object was released.'));
+    const addRejectionHandler = jest.spyOn(pendingSeek, 'catch');
+    audioState.players.forEach((player) => (player.seekTo = () => pendingSeek));
+
+    sound.stop();
+    sound.release();
+
+    expect(addRejectionHandler).toHaveBeenCalled();
   });
 
   test('makes no native call after release', () => {

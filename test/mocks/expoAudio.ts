@@ -9,6 +9,7 @@ function createInitialState() {
     startPositionsSec: [],
     mode: null,
     isSessionActive: false,
+    canActivateSession: true,
     maxPlayerCount: Infinity,
     isLoadedOnCreation: true,
   };
@@ -64,6 +65,10 @@ class MockAudioPlayer {
   async seekTo(positionSec, toleranceBeforeMs = Infinity, toleranceAfterMs = Infinity) {
     this.recordCall('seekTo');
     await Promise.resolve();
+    // Android resolves the shared object's id on the main queue, after the call has returned.
+    if (Platform.OS === 'android' && this.isReleased) {
+      throw new Error('Cannot call seekTo on a released shared object.');
+    }
     if (Platform.OS === 'ios' && toleranceBeforeMs + toleranceAfterMs > 0) return;
     this.positionSec = positionSec;
     this.hasEnded = false;
@@ -130,5 +135,6 @@ export async function setAudioModeAsync(mode) {
 }
 
 export async function setIsAudioActiveAsync(isActive) {
+  if (!audioState.canActivateSession) throw new Error('Session activation failed.');
   audioState.isSessionActive = isActive;
 }

@@ -7,6 +7,7 @@ import {
 import { AppState, Platform } from 'react-native';
 
 import type { SoundId } from '@/lib/sounds/catalog';
+import { ignoreError } from '@/utils/ignoreError';
 
 import type { AudioService, SoundPlayer } from '../audio';
 
@@ -51,7 +52,8 @@ function rewindPlayer(player: AudioPlayer) {
   // Android keeps `playWhenReady` after the end, so a seek without a pause would replay the sound.
   player.pause();
   // The default seek tolerance on iOS is infinite.
-  void player.seekTo(0, 0, 0);
+  // Android rejects a queued seek whose player has been released, which needs no rewind.
+  player.seekTo(0, 0, 0).catch(ignoreError);
 }
 
 function createSoundPlayer(loadedPlayers: AudioPlayer[]): SoundPlayer {
@@ -104,8 +106,9 @@ export function createAudioService(soundAssets: Record<SoundId, number>): AudioS
         interruptionMode: 'mixWithOthers',
         playsInSilentMode: !isMutedBySilentSwitch,
       });
-      // Otherwise the first tap waits for iOS to activate the audio session.
-      await setIsAudioActiveAsync(true);
+      // Otherwise the first tap waits for iOS to activate the audio session. A refused activation
+      // loses only that, because `play` activates the session too.
+      await setIsAudioActiveAsync(true).catch(ignoreError);
 
       const players: AudioPlayer[] = [];
       try {
