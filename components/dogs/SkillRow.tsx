@@ -5,6 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sparkline } from '@/components/ui/Sparkline';
 import { MAX_RATING } from '@/lib/db/schema';
+import { getSkillStage } from '@/lib/dogs/skillStages';
 import type { SkillProgress } from '@/lib/history/skillProgress';
 import { useToday } from '@/lib/hooks/useHistory';
 import { useLocale } from '@/lib/hooks/useSettings';
@@ -18,7 +19,7 @@ export function SkillRow({ progress }: { progress: SkillProgress }) {
   const locale = useLocale();
   const { t } = locale;
   const today = useToday();
-  const stage = skill.stage ?? 'learning';
+  const stage = getSkillStage(skill);
   const stageLabel = t(`skills.stages.${stage}`);
   const subtitle =
     lastPractisedDay === undefined

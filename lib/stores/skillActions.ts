@@ -1,11 +1,11 @@
 import type { Skill, SkillStage } from '@/lib/db/schema';
 import { findSkillByName, normalizeName } from '@/lib/dogs/names';
+import { changeSkillStage, mergeSkillStages } from '@/lib/dogs/skillStages';
 import { filterBySkill } from '@/lib/history/entries';
 import { getMasteryMilestones } from '@/lib/history/milestones';
 
 import type { ClickerStore } from './clickerStore';
 import type { DataStores } from './dataStores';
-import { getNowIso } from './storeContext';
 
 export function createSkillActions(stores: DataStores & { clickerStore: ClickerStore }) {
   const { services, clickerStore, historyStore, noticeStore, skillStore } = stores;
@@ -33,16 +33,20 @@ export function createSkillActions(stores: DataStores & { clickerStore: ClickerS
     /** Renaming onto an existing name merges the skill into that one. */
     async renameSkill(skill: Skill, name: string) {
       const mergeTarget = findMergeTarget(skill, name);
-      if (mergeTarget) await replaceSkill(skill, mergeTarget.id);
-      else await skillStore.getState().saveSkill({ ...skill, name: normalizeName(name) });
+      const { saveSkill } = skillStore.getState();
+      if (mergeTarget) {
+        await saveSkill(mergeSkillStages(mergeTarget, skill));
+        await replaceSkill(skill, mergeTarget.id);
+      } else {
+        await saveSkill({ ...skill, name: normalizeName(name) });
+      }
     },
 
     deleteSkill: (skill: Skill) => replaceSkill(skill, undefined),
 
     async setSkillStage(skill: Skill, stage: SkillStage) {
       if (stage === skill.stage) return;
-      const masteredAt = stage === 'mastered' ? getNowIso(services) : undefined;
-      const updatedSkill = { ...skill, stage, masteredAt };
+      const updatedSkill = changeSkillStage(skill, stage, services.clock.getNowMs());
       await skillStore.getState().saveSkill(updatedSkill);
 
       const [milestone] = getMasteryMilestones([updatedSkill]);
