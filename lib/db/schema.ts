@@ -37,6 +37,7 @@ export const skillSchema = z.object({
   name: nameSchema,
   /** Absent means `learning`. */
   stage: z.enum(SKILL_STAGES).optional(),
+  /** Counts only while `stage` is `mastered`. */
   masteredAt: dateTimeSchema.optional(),
   createdAt: dateTimeSchema,
 });
@@ -62,9 +63,12 @@ export const trainingSessionSchema = z.object({
 });
 
 /** The session in progress, stored so that it survives the process being killed. */
-export const sessionDraftSchema = trainingSessionSchema
-  .omit({ endedAt: true })
-  .extend({ lastClickAt: dateTimeSchema, note: z.string().optional() });
+export const sessionDraftSchema = trainingSessionSchema.extend({
+  /** Set while the summary is open after End session. */
+  endedAt: dateTimeSchema.optional(),
+  lastClickAt: dateTimeSchema,
+  note: z.string().optional(),
+});
 
 export const walkSchema = z.object({
   id: idSchema,

@@ -89,8 +89,11 @@ export function createClickerStore(
 
     function openSummary(nextDogId?: string) {
       get().endSessionIfIdle();
-      const summary = get().summary ?? { endedAtMs: services.clock.getNowMs(), isAutoEnded: false };
-      if (get().draft) set({ summary: { ...summary, nextDogId } });
+      const { draft, summary } = get();
+      if (!draft) return;
+      const endedAtMs = summary?.endedAtMs ?? services.clock.getNowMs();
+      if (!summary) setDraft({ ...draft, endedAt: new Date(endedAtMs).toISOString() });
+      set({ summary: { isAutoEnded: false, ...summary, endedAtMs, nextDogId } });
     }
 
     async function closeSession() {
@@ -108,7 +111,10 @@ export function createClickerStore(
 
       hydrate(draft) {
         undoStack = [];
-        set({ draft, selectedSkillId: draft?.skillId, summary: null });
+        const summary = draft?.endedAt
+          ? { endedAtMs: Date.parse(draft.endedAt), isAutoEnded: false }
+          : null;
+        set({ draft, selectedSkillId: draft?.skillId, summary });
         get().endSessionIfIdle();
       },
 
@@ -148,7 +154,10 @@ export function createClickerStore(
       },
 
       continueSession() {
-        if (!get().summary?.isAutoEnded) set({ summary: null });
+        const { draft, summary } = get();
+        if (!draft || !summary || summary.isAutoEnded) return;
+        setDraft({ ...draft, endedAt: undefined });
+        set({ summary: null });
       },
 
       async saveSession() {

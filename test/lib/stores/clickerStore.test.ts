@@ -216,6 +216,25 @@ describe('an idle session', () => {
 });
 
 describe('a killed process', () => {
+  test('reopens the summary with the time at which the session was ended', async () => {
+    const app = await startSession(2);
+    const endedAtMs = app.clock.getNowMs();
+    app.getClicker().endSession();
+    await app.clock.advanceTime(10 * MINUTE_MS);
+
+    const { clickerStore } = await restartStores(app);
+
+    expect(clickerStore.getState().summary).toEqual({ endedAtMs, isAutoEnded: false });
+  });
+
+  test('leaves the summary closed after Keep training', async () => {
+    const app = await startSession(2);
+    app.getClicker().endSession();
+    app.getClicker().continueSession();
+
+    expect((await restartStores(app)).clickerStore.getState().summary).toBeNull();
+  });
+
   test('keeps the clicks and the skill', async () => {
     const app = await startSession(3);
     app.getClicker().selectSkill(sit.id);
@@ -230,9 +249,10 @@ describe('a killed process', () => {
 
   test('during Save yields one session and no draft', async () => {
     const app = await startSession(3);
+    app.getClicker().endSession();
     await flushPromises();
     app.storage.failWrites({ nth: 2 });
-    await endAndSave(app);
+    await app.getClicker().saveSession();
 
     const restartedApp = await restartStores(app);
 
