@@ -46,7 +46,6 @@ export default function SettingsScreen() {
                 selectedValue={settings.theme}
                 getLabel={(theme) => t(`settings.themes.${theme}`)}
                 onChange={(theme) => changeSettings({ theme })}
-                className="grow"
               />
             </ControlRow>
             <ListRow

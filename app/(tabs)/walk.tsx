@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { WelcomeScreen } from '@/components/dogs/WelcomeScreen';
+import { TouchBlocker } from '@/components/ui/TouchBlocker';
 import { BackgroundLocationDialog } from '@/components/walk/BackgroundLocationDialog';
 import { WalkInProgress } from '@/components/walk/WalkInProgress';
 import { WalkStart } from '@/components/walk/WalkStart';
@@ -20,6 +21,7 @@ export default function WalkScreen() {
         <WalkStart key={activeDog.id} activeDog={activeDog} />
       )}
       <BackgroundLocationDialog />
+      <TouchBlocker key={walk?.state ?? 'idle'} />
     </>
   );
 }

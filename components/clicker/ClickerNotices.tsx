@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/Banner';
 import type { Dog } from '@/lib/db/schema';
 import { useFailureToast } from '@/lib/hooks/useFailureToast';
+import { useIsShortScreen } from '@/lib/hooks/useScreenSize';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { useStores } from '@/lib/hooks/useStores';
 
@@ -38,6 +39,10 @@ export function ClickerNotices({ dog }: { dog: Dog }) {
   const [isLessonShown, setIsLessonShown] = useState(isLessonDue);
   if (!isRunning && isLessonShown !== isLessonDue) setIsLessonShown(isLessonDue);
 
+  // A short screen has room for one notice, so the lesson waits for the silent-mode one to go.
+  const isShort = useIsShortScreen();
+  const hasRoomForLesson = !isShort || !isSilentNoticeDue;
+
   function dismissLesson() {
     reportFailure(
       dogStore.getState().updateDogPreferences(dog.id, { isFirstLessonDismissed: true }),
@@ -60,15 +65,16 @@ export function ClickerNotices({ dog }: { dog: Dog }) {
           message={t('clicker.silentMode')}
           dismissal={{
             label: t('common.dismiss'),
+            disabled: isRunning,
             onPress: () => settingsStore.getState().setDeviceFlag('hasDismissedSilentModeNotice'),
           }}
         />
       )}
-      {isLessonShown && (
+      {isLessonShown && hasRoomForLesson && (
         <Banner
           tone="primary"
           icon={Lightbulb}
-          title={t('clicker.lesson.title')}
+          title={isShort ? undefined : t('clicker.lesson.title')}
           message={t('clicker.lesson.message')}
           dismissal={{
             label: t('clicker.lesson.dismiss'),

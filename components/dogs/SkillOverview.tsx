@@ -5,6 +5,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StatsCard } from '@/components/ui/StatsCard';
 import { Text } from '@/components/ui/Text';
 import { type Skill, SKILL_STAGES } from '@/lib/db/schema';
+import { getSkillStage } from '@/lib/dogs/skillStages';
 import type { SessionEntry } from '@/lib/history/entries';
 import { getTotals } from '@/lib/history/totals';
 import { useDog } from '@/lib/hooks/useDogs';
@@ -25,8 +26,8 @@ export function SkillOverview({ skill, entries }: { skill: Skill; entries: Sessi
   const today = useToday();
   const reportFailure = useFailureToast();
   const { sessionCount, clickCount } = getTotals(entries);
-  const masteredDate =
-    skill.masteredAt && formatDate(Date.parse(skill.masteredAt), 'dayMonthYear', locale);
+  const masteredAt = skill.stage === 'mastered' ? skill.masteredAt : undefined;
+  const masteredDate = masteredAt && formatDate(Date.parse(masteredAt), 'dayMonthYear', locale);
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -57,7 +58,8 @@ export function SkillOverview({ skill, entries }: { skill: Skill; entries: Sessi
         <SegmentedControl
           label={t('skills.stage')}
           values={SKILL_STAGES}
-          selectedValue={skill.stage ?? 'learning'}
+          selectedValue={getSkillStage(skill)}
+          isFullWidth
           getLabel={(stage) => t(`skills.stages.${stage}`)}
           onChange={(stage) => reportFailure(skillActions.setSkillStage(skill, stage))}
         />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -10,6 +10,9 @@ import { useHistoryFilter } from '@/lib/hooks/useHistory';
 import { useLocale } from '@/lib/hooks/useSettings';
 import type { Translate } from '@/lib/i18n/translate';
 
+/** With less room than this beside the period, the period moves to a second line. */
+const MIN_TYPE_FILTER_WIDTH = 176;
+
 export function getPeriodLabel(period: Period, t: Translate): string {
   return period === 'all' ? t('history.allTime') : t('counts.days', { count: period });
 }
@@ -17,17 +20,20 @@ export function getPeriodLabel(period: Period, t: Translate): string {
 export function HistoryFilterBar() {
   const { t } = useLocale();
   const { filter, updateFilter } = useHistoryFilter();
+  const { fontScale } = useWindowDimensions();
   const periodLabel = getPeriodLabel(filter.period, t);
   return (
     <View className="-my-1 flex-row flex-wrap justify-end gap-x-1.5">
-      <SegmentedControl
-        label={t('history.type')}
-        values={ENTRY_TYPE_FILTERS}
-        selectedValue={filter.type}
-        getLabel={(type) => t(`history.types.${type}`)}
-        onChange={(type) => updateFilter({ type })}
-        className="grow"
-      />
+      <View className="shrink grow" style={{ flexBasis: MIN_TYPE_FILTER_WIDTH * fontScale }}>
+        <SegmentedControl
+          label={t('history.type')}
+          values={ENTRY_TYPE_FILTERS}
+          selectedValue={filter.type}
+          getLabel={(type) => t(`history.types.${type}`)}
+          onChange={(type) => updateFilter({ type })}
+          isFullWidth
+        />
+      </View>
       <Chip
         aria-label={t('history.changePeriod', { period: periodLabel })}
         label={periodLabel}

@@ -36,7 +36,7 @@ export function WalkDetail({ entry }: { entry: WalkEntry }) {
     note: walk.note ?? '',
   }));
   const dogs = useDogs().filter((dog) => defaultValues.dogIds.includes(dog.id));
-  const schema = createWalkFormSchema(() => services.clock.getNowMs());
+  const schema = createWalkFormSchema(() => services.clock.getNowMs(), walk.activeDurationSec);
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const input = useWatch({ control: form.control });
 

@@ -11,6 +11,8 @@ import { useIsNarrowScreen } from '@/lib/hooks/useScreenSize';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { cn } from '@/utils/cn';
 
+export const HEADER_HEIGHT = 56;
+
 export interface HeaderProps {
   title?: string;
   left?: ReactNode;
@@ -24,7 +26,7 @@ export function Header({ title, left, right }: HeaderProps) {
       className="border-b border-border bg-card"
       style={{ paddingTop: useSafeAreaInsets().top }}
     >
-      <View className="h-14 flex-row items-center px-2">
+      <View className="flex-row items-center px-2" style={{ height: HEADER_HEIGHT }}>
         {/* Sides of equal size share the spare width, which centres the title until it needs the room. */}
         <View className="grow items-start">
           <View className={cn('items-start', right ? 'min-w-[72px]' : 'min-w-12')}>{left}</View>
@@ -34,8 +36,7 @@ export function Header({ title, left, right }: HeaderProps) {
             role="heading"
             variant={isNarrow ? 'section' : 'heading'}
             numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.8}
+
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             className="shrink text-center"
           >

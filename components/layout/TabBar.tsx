@@ -4,7 +4,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Footprints from 'lucide-react-native/icons/footprints';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Settings from 'lucide-react-native/icons/settings';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
@@ -22,6 +22,9 @@ export const TABS = [
   { name: 'dogs', labelKey: 'tabs.dogs', icon: PawPrint },
   { name: 'settings', labelKey: 'tabs.settings', icon: Settings },
 ] as const;
+
+// iOS has no tab trait, and VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Our own bar, because the walk bar sits on top of it and the default one plays touch sounds. */
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
@@ -48,7 +51,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(hasDot ? 'settings.backupDueTab' : labelKey)}
               aria-selected={isSelected}
               className="shrink grow items-center gap-0.5 pb-1.5 pt-2"

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Medal from 'lucide-react-native/icons/medal';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Dog } from '@/lib/db/schema';
 import { getMilestoneTitle } from '@/lib/history/milestoneText';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useDogs } from '@/lib/hooks/useDogs';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { useStores } from '@/lib/hooks/useStores';
@@ -19,6 +20,8 @@ import type { Locale } from '@/lib/i18n/locale';
 import type { Toast } from '@/lib/stores/noticeStore';
 import { cn } from '@/utils/cn';
 import { formatNameList, joinDetails } from '@/utils/formatText';
+
+import { HEADER_HEIGHT } from './Header';
 
 const TOAST_STYLES = {
   success: { icon: CircleCheck, background: 'bg-neutral-fill-end', durationMs: 2500 },
@@ -42,13 +45,13 @@ function ToastView({ toast }: { toast: Toast }) {
   const { noticeStore } = useStores();
   const { title, detail } = getToastText(toast, useDogs(), useLocale());
   const { icon, background, durationMs } = TOAST_STYLES[toast.type];
-  const top = useSafeAreaInsets().top + 4;
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT + 6;
 
+  useAnnouncement(joinDetails(title, detail));
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(joinDetails(title, detail));
     const timeout = setTimeout(noticeStore.getState().dismissToast, durationMs);
     return () => clearTimeout(timeout);
-  }, [noticeStore, toast, title, detail, durationMs]);
+  }, [noticeStore, toast, durationMs]);
 
   return (
     <Animated.View

@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { CreateStep, OpenStep } from '@/lib/backup/backupFile';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useKeepAwake } from '@/lib/hooks/useKeepAwake';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { usePalette } from '@/lib/hooks/useTheme';
@@ -28,6 +29,7 @@ export function BackupProgress({ title, steps, currentStep, onCancel }: BackupPr
   const { t } = useLocale();
   const { primary } = usePalette();
   useKeepAwake(true);
+  useAnnouncement(t(`backup.steps.${currentStep}`));
 
   function renderMarker(step: Step) {
     if (step === currentStep) return <ActivityIndicator aria-hidden color={primary} />;
@@ -42,7 +44,7 @@ export function BackupProgress({ title, steps, currentStep, onCancel }: BackupPr
           accessible
           role="progressbar"
           aria-label={t(`backup.steps.${currentStep}`)}
-          aria-live="polite"
+
           className="gap-3 p-4"
         >
           {steps.map((step) => (

@@ -1,37 +1,33 @@
-import Slider from '@react-native-community/slider';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { Dog } from '@/lib/db/schema';
 import { useFailureToast } from '@/lib/hooks/useFailureToast';
 import { useLocale, useSettings } from '@/lib/hooks/useSettings';
 import { useStores } from '@/lib/hooks/useStores';
-import { usePalette } from '@/lib/hooks/useTheme';
-import { getSoundChoice, MAX_VOLUME, MIN_VOLUME } from '@/lib/sounds/soundChoice';
 
-const VOLUME_STEP = 0.1;
+import { getSoundChoice } from '@/lib/sounds/soundChoice';
 
-/** Sliders report floating-point steps such as 0.30000001. */
-function roundVolume(volume: number): number {
-  return Math.round(volume * 10) / 10;
-}
+import { VolumeSlider } from './VolumeSlider';
 
 /** The chosen scope's volume, and for a dog the way back to the settings for all dogs. */
 export function SoundScopeCard({ scopeDog }: { scopeDog: Dog | undefined }) {
   const { dogStore, previewStore, settingsStore } = useStores();
   const { t } = useLocale();
-  const palette = usePalette();
+
   const reportFailure = useFailureToast();
   const { sound, volume } = getSoundChoice(useSettings(), scopeDog);
   const { updateDogPreferences } = dogStore.getState();
 
-  function saveVolume(sliderValue: number) {
-    const changes = { volume: roundVolume(sliderValue) };
-    if (changes.volume === volume) return;
+  function saveVolume(newVolume: number) {
+    if (newVolume === volume) return;
+    const changes = { volume: newVolume };
     reportFailure(
       scopeDog
         ? updateDogPreferences(scopeDog.id, changes)
@@ -43,33 +39,25 @@ export function SoundScopeCard({ scopeDog }: { scopeDog: Dog | undefined }) {
     <ListCard>
       <View className="flex-row items-center gap-2 px-3.5 py-0.5">
         <Icon icon={Volume2} color="primary" />
-        <Slider
-          role="slider"
-          accessibilityLabel={t('sounds.volume')}
-          style={{ flex: 1, height: 48 }}
-          minimumValue={MIN_VOLUME}
-          maximumValue={MAX_VOLUME}
-          step={VOLUME_STEP}
-          value={volume}
-          minimumTrackTintColor={palette['primary-fill']}
-          maximumTrackTintColor={palette.input}
-          thumbTintColor={palette['primary-fill']}
-          onValueChange={saveVolume}
-          onSlidingComplete={(value) =>
-            previewStore.getState().playPreview({ sound, volume: roundVolume(value) })
+        <VolumeSlider
+          volume={volume}
+          onChange={saveVolume}
+          onRelease={(newVolume) =>
+            previewStore.getState().playPreview({ sound, volume: newVolume })
           }
         />
-        <Text isTabular className="min-w-11 text-right font-semibold text-sm">
-          {t('common.percent', { percent: Math.round(volume * 100) })}
-        </Text>
+        {scopeDog && (
+          <IconButton
+            icon={Undo2}
+            iconSize={20}
+            color="primary"
+            label={t('sounds.useSharedVolume')}
+            disabled={scopeDog.volume === undefined}
+            className="-ml-2 -mr-3"
+            onPress={() => reportFailure(updateDogPreferences(scopeDog.id, { volume: undefined }))}
+          />
+        )}
       </View>
-      {scopeDog?.volume !== undefined && (
-        <Button
-          variant="link"
-          label={t('sounds.useSharedVolume')}
-          onPress={() => reportFailure(updateDogPreferences(scopeDog.id, { volume: undefined }))}
-        />
-      )}
       {scopeDog && (
         <View>
           <Text variant="secondary" className="px-3.5 pt-3 text-center">

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { cn } from '@/utils/cn';
 
 import { Icon } from './Icon';
@@ -57,6 +57,6 @@ export function Banner({
 
 /** The failure of something that the user just did, which a screen reader reads out at once. */
 export function ErrorBanner({ message }: { message: string }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return <Banner tone="destructive" message={message} />;
 }

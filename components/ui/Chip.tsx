@@ -27,7 +27,7 @@ export function Chip({ label, isSelected, leading, trailing, ...props }: ChipPro
         className={cn(
           'min-h-10 flex-row items-center justify-center gap-1.5 rounded-full border px-4',
           leading ? 'pl-2' : null,
-          trailing ? 'pr-3' : null,
+          trailing ? 'gap-1 pl-3 pr-2' : null,
           isSelected ? 'border-primary-fill bg-primary-fill' : 'border-border bg-card',
         )}
       >

@@ -1,3 +1,4 @@
+import { endOfDay } from 'date-fns/endOfDay';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, use, useState } from 'react';
@@ -23,7 +24,7 @@ interface DateTimeFieldProps {
   onChange(value: Date): void;
 }
 
-/** Opens the native picker, which offers nothing later than now. */
+/** Opens the native picker. It offers no future day, but any time, as the day may be chosen next. */
 export function DateTimeField({
   label,
   mode,
@@ -66,7 +67,7 @@ export function DateTimeField({
         <DateTimePicker
           mode={mode}
           value={value ?? openedAt}
-          maximumDate={openedAt}
+          maximumDate={mode === 'date' ? openedAt : endOfDay(value ?? openedAt)}
           language={locale.language}
           colorScheme={colorScheme}
           uses24HourClock={locale.uses24HourClock}

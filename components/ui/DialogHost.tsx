@@ -1,6 +1,9 @@
 import { PortalHost } from '@rn-primitives/portal';
+import { useSegments } from 'expo-router';
 import { createContext, type ReactNode, use, useEffect, useId, useMemo, useState } from 'react';
 import { View } from 'react-native';
+
+import { TouchBlocker } from './TouchBlocker';
 
 interface Host {
   name: string;
@@ -16,6 +19,9 @@ const HostContext = createContext<Host | null>(null);
 export function DialogHost({ children }: { children: ReactNode }) {
   const name = useId();
   const [openCount, setOpenCount] = useState(0);
+  // A change of tab leaves the same control under the finger, so the tabs count as one route.
+  const segments = useSegments();
+  const topRoute = segments[0] === '(tabs)' ? segments[0] : segments.join('/');
   const host = useMemo<Host>(
     () => ({ name, changeOpenCount: (delta) => setOpenCount((count) => count + delta) }),
     [name],
@@ -27,6 +33,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
         {children}
       </View>
       <PortalHost name={name} />
+      <TouchBlocker key={`${openCount} ${topRoute}`} />
     </HostContext>
   );
 }

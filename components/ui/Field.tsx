@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { cn } from '@/utils/cn';
 
 import { Text } from './Text';
@@ -17,12 +18,13 @@ interface FieldProps {
 
 /** A control with its label above it, and its error or hint below it. */
 export function Field({ label, hint, error, className, children }: FieldProps) {
+  useAnnouncement(error);
   return (
     <View className={cn('gap-1.5', className)}>
       {label && <Text className="font-semibold text-sm">{label}</Text>}
       {children}
       {error && (
-        <Text role="alert" aria-live="polite" className="font-medium text-sm text-destructive">
+        <Text role="alert" className="font-medium text-sm text-destructive">
           {error}
         </Text>
       )}

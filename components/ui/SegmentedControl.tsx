@@ -11,17 +11,14 @@ interface SegmentedControlProps<Value extends string> {
   selectedValue: Value;
   getLabel(value: Value): string;
   onChange(value: Value): void;
-  className?: string;
+  /** Off by default, because in Yoga a row with growing children takes all the width it can. */
+  isFullWidth?: boolean;
 }
 
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>) {
-  const { label, values, selectedValue, getLabel, onChange, className } = props;
+  const { label, values, selectedValue, getLabel, onChange, isFullWidth } = props;
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className={cn('max-w-full flex-row px-[3px]', className)}
-    >
+    <View role="radiogroup" aria-label={label} className="max-w-full flex-row px-[3px]">
       {/* The track is drawn smaller than the 48 pt targets in front of it. */}
       <View className="absolute inset-x-0 inset-y-1 rounded-xl bg-muted" />
       {values.map((value) => {
@@ -31,7 +28,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             key={value}
             role="radio"
             aria-checked={isSelected}
-            className="shrink grow py-[7px]"
+            className={cn('shrink py-[7px]', isFullWidth && 'grow')}
             onPress={() => onChange(value)}
           >
             <View

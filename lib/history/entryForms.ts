@@ -7,7 +7,7 @@ import { parseNumber } from '@/utils/parseNumber';
 
 const MAX_CLICK_COUNT = 9999;
 const MAX_DISTANCE_IN_UNITS = 200;
-const MAX_DURATION_MINUTES = 24 * 60;
+const MAX_DURATION_SEC = 24 * 3600;
 
 /** Optional text: blank means absent. */
 export function normalizeNote(note: string | undefined): string | undefined {
@@ -25,16 +25,20 @@ const durationField = z
   })
   .pipe(numberSchema);
 
-const positiveDurationField = durationField.pipe(
-  z
-    .number()
-    .positive(getErrorOptions('errors.durationRequired'))
-    .max(MAX_DURATION_MINUTES * 60, getErrorOptions('errors.durationTooLong')),
-);
+/** A measured duration is valid as it is, so that it never blocks an edit of another field. */
+function createDurationField(measuredDurationSec?: number) {
+  return durationField
+    .refine(
+      (durationSec) => durationSec > 0 || durationSec === measuredDurationSec,
+      getErrorOptions('errors.durationRequired'),
+    )
+    .refine(
+      (durationSec) => durationSec <= MAX_DURATION_SEC || durationSec === measuredDurationSec,
+      getErrorOptions('errors.durationTooLong'),
+    );
+}
 
-export type DurationText = z.input<typeof durationField>;
-
-export function getDurationText(durationSec: number): DurationText {
+export function getDurationText(durationSec: number): z.input<typeof durationField> {
   return { minutes: String(Math.floor(durationSec / 60)), seconds: String(durationSec % 60) };
 }
 
@@ -51,7 +55,7 @@ export const sessionEditSchema = z.object({
 
 const pastSessionSchema = sessionEditSchema.extend({
   startedAt: z.date(),
-  durationSec: positiveDurationField,
+  durationSec: createDurationField(),
   clickCount: z
     .string()
     .trim()
@@ -69,7 +73,7 @@ const pastSessionSchema = sessionEditSchema.extend({
 const walkFormSchema = z.object({
   dogIds: z.array(z.string()).min(1, getErrorOptions('errors.dogRequired')),
   startedAt: z.date(),
-  durationSec: positiveDurationField,
+  durationSec: createDurationField(),
   /** In the chosen unit. */
   distance: z
     .string()
@@ -96,8 +100,10 @@ export function createPastSessionSchema(getNowMs: GetNowMs) {
   return pastSessionSchema.superRefine(checkEndsInPast(getNowMs));
 }
 
-export function createWalkFormSchema(getNowMs: GetNowMs) {
-  return walkFormSchema.superRefine(checkEndsInPast(getNowMs));
+export function createWalkFormSchema(getNowMs: GetNowMs, measuredDurationSec?: number) {
+  return walkFormSchema
+    .extend({ durationSec: createDurationField(measuredDurationSec) })
+    .superRefine(checkEndsInPast(getNowMs));
 }
 
 export type SessionEdit = z.output<typeof sessionEditSchema>;

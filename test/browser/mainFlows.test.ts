@@ -119,6 +119,18 @@ test('a walk of 1,000 m in ten minutes is saved to History', async () => {
   ]);
 });
 
+test('a double tap on Save walk does not start the next walk', async () => {
+  await openApp('/walk', { scenario: 'one-dog' });
+  await driver.startFirstWalk();
+  await driver.simulateMovement({ distanceM: 100, durationSec: 60 });
+  await driver.pressButton('walk.finish');
+
+  await driver.getControl('button', 'Save walk').dblclick({ delay: 40 });
+
+  await driver.getControl('button', 'Start walk').hover();
+  expect(await driver.page.evaluate('clickwagPreview.isTracking()')).toBe(false);
+});
+
 test('a downloaded backup brings back the data after everything is deleted', async () => {
   await openApp('/dogs', { scenario: 'sample' });
   const expectedCardTexts = await getDogCardTexts();

@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { advanceTime, type TestApp } from './renderApp';
+
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type Name = string | RegExp;
 
@@ -13,7 +16,7 @@ export async function pressControl(role: string, name: Name): Promise<void> {
 export const pressButton = (name: Name) => pressControl('button', name);
 export const selectOption = (name: Name) => pressControl('radio', name);
 export const toggleCheckbox = (name: Name) => pressControl('checkbox', name);
-export const openTab = (name: Name) => pressControl('tab', name);
+export const openTab = (name: Name) => pressControl(TAB_ROLE, name);
 
 export async function typeText(label: Name, text: string): Promise<void> {
   await fireEvent.changeText(screen.getByLabelText(label), text);

@@ -24,6 +24,17 @@ const sessionInput = {
 };
 
 describe('the walk form', () => {
+  test.each([0, 26 * 3600])(
+    'accepts a measured duration of %i s that is left as it is',
+    (durationSec) => {
+      const schema = createWalkFormSchema(() => START_TIME_MS + 30 * 3_600_000, durationSec);
+
+      expect(
+        schema.parse({ ...walkInput, durationSec: getDurationText(durationSec) }),
+      ).toMatchObject({ durationSec });
+    },
+  );
+
   test.each(['1,5', '1.5', ' 1,5 '])('reads the distance %j as one and a half', (distance) => {
     expect(walkSchema.parse({ ...walkInput, distance }).distance).toBe(1.5);
   });

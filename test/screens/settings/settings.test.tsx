@@ -15,6 +15,7 @@ import {
   pressControl,
   selectOption,
   tapPad,
+  TAB_ROLE,
 } from '@/test/support/userActions';
 
 failOnConsoleOutput();
@@ -54,7 +55,7 @@ describe('preferences', () => {
     expect(getHeading('Einstellungen')).toBeVisible();
 
     await restartApp(app);
-    expect(screen.getByRole('tab', { name: 'Verlauf' })).toBeVisible();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Verlauf' })).toBeVisible();
   });
 
   test('miles apply to History at once and survive a restart', async () => {
@@ -165,13 +166,13 @@ describe('the backup reminder', () => {
     await renderWithBackupAge(29);
 
     expect(screen.queryByText(NOTICE)).toBeNull();
-    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Settings');
+    expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveAccessibleName('Settings');
   });
 
   test('marks Settings and its tab from 30 days until a backup is saved', async () => {
     await renderWithBackupAge(30);
     expect(screen.getByText(NOTICE)).toBeVisible();
-    expect(screen.getByRole('tab', { name: 'Settings, a backup is due' })).toBeVisible();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Settings, a backup is due' })).toBeVisible();
 
     await pressButton(/Create a backup/);
     await createBackup('walkies123');
@@ -179,6 +180,6 @@ describe('the backup reminder', () => {
     await pressButton('Done');
 
     expect(screen.queryByText(NOTICE)).toBeNull();
-    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Settings');
+    expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveAccessibleName('Settings');
   });
 });

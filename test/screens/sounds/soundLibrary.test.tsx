@@ -10,8 +10,16 @@ import { openTab, pressButton, selectOption, tapPad, typeText } from '@/test/sup
 const lunaWithBell = createDog({ defaultSoundId: 'marker-bell' });
 
 async function slideVolume(volume: number) {
-  await fireEvent(screen.getByLabelText('Volume'), 'valueChange', volume);
-  await fireEvent(screen.getByLabelText('Volume'), 'slidingComplete', volume);
+  await fireEvent(
+    screen.getByTestId('volume-slider', { includeHiddenElements: true }),
+    'valueChange',
+    volume,
+  );
+  await fireEvent(
+    screen.getByTestId('volume-slider', { includeHiddenElements: true }),
+    'slidingComplete',
+    volume,
+  );
   await advanceTime();
 }
 
@@ -219,4 +227,13 @@ describe('the volume', () => {
 
     expect(screen.getByText(/^\d+%$/)).toHaveTextContent('30%');
   });
+});
+
+test('a screen reader lowers the volume in steps', async () => {
+  await renderApp({ data: {}, route: '/sounds' });
+  const slider = screen.getByRole('adjustable', { name: 'Volume' });
+
+  await fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+  expect(await screen.findByText('90%')).toBeVisible();
 });
