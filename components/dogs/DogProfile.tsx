@@ -62,7 +62,7 @@ export function DogProfile({ dog }: { dog: Dog }) {
     <ScrollContent>
       <View className="items-center pb-1">
         <DogAvatar dog={dog} size={108} />
-        <Text role="heading" variant="display" className="pt-2 text-center">
+        <Text role="heading" variant="display" className="max-w-full pt-2 text-center">
           {dog.name}
         </Text>
         {description !== '' && (

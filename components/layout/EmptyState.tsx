@@ -43,7 +43,7 @@ export function EmptyState({ icon, tone = 'primary', title, message, children }:
           <Icon icon={icon} color={color} />
         </View>
       </View>
-      <Text role="heading" variant="title" className="text-center">
+      <Text role="heading" variant="title" className="max-w-full text-center">
         {title}
       </Text>
       <Text className="text-center text-muted-foreground">{message}</Text>

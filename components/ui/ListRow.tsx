@@ -32,7 +32,10 @@ function RowContent({ leading, title, badge, subtitle, figure, isDestructive }: 
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Text
             variant="label"
-            className={cn('shrink', isDestructive ? 'text-destructive' : 'text-foreground')}
+            className={cn(
+              'max-w-full shrink',
+              isDestructive ? 'text-destructive' : 'text-foreground',
+            )}
           >
             {title}
           </Text>

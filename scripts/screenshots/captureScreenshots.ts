@@ -5,13 +5,13 @@ import { REPOSITORY_ROOT } from '../dev/expoCli';
 import { openRoute, type PreviewBrowser, startPreviewBrowser } from '../preview/previewBrowser';
 import { createPreviewDriver } from '../preview/previewDriver';
 import { PROGRESS_SCENES } from './progressScenes';
-import type { Scene } from './scene';
+import { ANIMATION_DURATION_MS, type Scene } from './scene';
 import { SETTINGS_SCENES } from './settingsScenes';
 import { TRAINING_SCENES } from './trainingScenes';
 import { WALK_SCENES } from './walkScenes';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'screenshots');
-const ANIMATION_DURATION_MS = 600;
+
 const SCENES = [...TRAINING_SCENES, ...WALK_SCENES, ...PROGRESS_SCENES, ...SETTINGS_SCENES];
 
 const VIEWPORTS = [

@@ -37,11 +37,11 @@ export const TRAINING_SCENES: Scene[] = [
       await capture('clicker-switch-dog');
     },
   },
+  { name: 'clicker-silent-mode', route: '/', scenario: 'one-dog', silentSwitch: '1' },
   {
     name: 'clicker-first-lesson',
     route: '/',
     scenario: 'one-dog',
-    silentSwitch: '1',
     async run(driver, capture) {
       await driver.tapPad(10);
       await driver.pressButton('clicker.end');

@@ -23,8 +23,11 @@ export const WALK_SCENES: Scene[] = [
     async run(driver, capture) {
       await driver.pressButton('walk.start');
       await capture('walk-background-explanation');
+      // The timers are held, so that no sample arrives before the capture.
+      await driver.page.clock.pauseAt(Date.now() + 1000);
       await driver.pressButton('walk.background.accept');
       await capture('walk-finding-gps');
+      await driver.page.clock.resume();
       await driver.pressButton('walk.finish');
       await capture('walk-too-short');
       await driver.pressButton('walk.summary.continue');
