@@ -4,7 +4,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Signal from 'lucide-react-native/icons/signal';
 import SignalLow from 'lucide-react-native/icons/signal-low';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
@@ -12,6 +12,7 @@ import { StatsCard } from '@/components/ui/StatsCard';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import type { ActiveWalk } from '@/lib/db/schema';
 import { useLocationProblem } from '@/lib/hooks/useLocationProblem';
+import { useIsShortScreen } from '@/lib/hooks/useScreenSize';
 import { useLocale } from '@/lib/hooks/useSettings';
 import { useStores } from '@/lib/hooks/useStores';
 import { useWalkDurationSec } from '@/lib/hooks/useWalk';
@@ -58,7 +59,9 @@ export function WalkReadouts({ walk, isRecovered }: { walk: ActiveWalk; isRecove
   const { t, units } = locale;
   const durationSec = useWalkDurationSec(walk);
   const isPaused = walk.state === 'paused';
-  const distanceFontSize = Math.min(100, useWindowDimensions().height * 0.12);
+  // On a short screen, the figures leave room for one banner.
+  const isShort = useIsShortScreen();
+  const distanceFontSize = isShort ? 52 : 100;
   return (
     <>
       <WalkPanel isPaused={isPaused}>
@@ -75,7 +78,7 @@ export function WalkReadouts({ walk, isRecovered }: { walk: ActiveWalk; isRecove
         <View
           accessible
           aria-label={`${t('stats.distance')}: ${formatDistance(walk.distanceM, locale)}`}
-          className="grow items-center justify-center px-4 pb-6"
+          className="grow items-center justify-center px-4 pb-3"
         >
           <Text
             isTabular
@@ -91,7 +94,7 @@ export function WalkReadouts({ walk, isRecovered }: { walk: ActiveWalk; isRecove
         </View>
       </WalkPanel>
       <StatsCard
-        isLarge
+        isLarge={!isShort}
         stats={[
           { label: t('stats.time'), value: formatDuration(durationSec) },
           {

@@ -6,8 +6,7 @@ import { joinDetails } from '@/utils/formatText';
 
 /** "Golden Retriever · 7 months". Empty when the dog has neither a breed nor a birth date. */
 export function describeDog(dog: Dog, today: number, locale: Locale): string {
-  return joinDetails(
-    dog.breed,
-    dog.birthDate && formatAge(dog.birthDate, getDayStart(today), locale),
-  );
+  const age = dog.birthDate && formatAge(dog.birthDate, getDayStart(today), locale);
+  // No-break spaces, so that a line never ends between the number and its unit.
+  return joinDetails(dog.breed, age?.replaceAll(' ', '\u00A0'));
 }
