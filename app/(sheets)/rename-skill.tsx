@@ -8,11 +8,13 @@ import type { Skill } from '@/lib/db/schema';
 import { useSkill } from '@/lib/hooks/useDogs';
 import { useLastDefined } from '@/lib/hooks/useLastDefined';
 import { useLocale } from '@/lib/hooks/useSettings';
+import { useSkillNameForm } from '@/lib/hooks/useSkillNameForm';
 import { useStores } from '@/lib/hooks/useStores';
 
 function RenameSkill({ skill }: { skill: Skill }) {
   const { skillActions } = useStores();
   const { t } = useLocale();
+  const nameForm = useSkillNameForm(skill.name);
   const [mergeTarget, setMergeTarget] = useState<Skill>();
 
   async function submitName(name: string) {
@@ -20,17 +22,17 @@ function RenameSkill({ skill }: { skill: Skill }) {
     setMergeTarget(namedSkill);
     if (namedSkill) return;
     await skillActions.renameSkill(skill, name);
-    router.back();
+    nameForm.guard.leaveWithoutAsking(() => router.back());
   }
 
   async function mergeInto(target: Skill) {
     await skillActions.renameSkill(skill, target.name);
     // Also closes the screen of the skill, which no longer exists.
-    router.dismiss(2);
+    nameForm.guard.leaveWithoutAsking(() => router.dismiss(2));
   }
 
   return (
-    <SkillNameSheet title={t('skills.renameTitle')} initialName={skill.name} onSubmit={submitName}>
+    <SkillNameSheet title={t('skills.renameTitle')} nameForm={nameForm} onSubmit={submitName}>
       {mergeTarget && (
         <ConfirmDialog
           title={t('skills.mergeTitle', { target: mergeTarget.name })}

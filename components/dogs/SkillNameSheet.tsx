@@ -1,31 +1,33 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 
+import { UnsavedChangesDialog } from '@/components/layout/UnsavedChangesDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SaveButton } from '@/components/ui/SaveButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { skillFormSchema } from '@/lib/dogs/dogForms';
+
 import { useAsyncAction } from '@/lib/hooks/useAsyncAction';
 import { useLocale } from '@/lib/hooks/useSettings';
+import type { SkillNameForm } from '@/lib/hooks/useSkillNameForm';
 
 interface SkillNameSheetProps {
   title: string;
-  initialName: string;
+  nameForm: SkillNameForm;
   onSubmit(name: string): Promise<void>;
   /** Dialogs, which must be inside the sheet to be drawn above it. */
   children?: ReactNode;
 }
 
-export function SkillNameSheet({ title, initialName, onSubmit, children }: SkillNameSheetProps) {
+export function SkillNameSheet({ title, nameForm, onSubmit, children }: SkillNameSheetProps) {
   const { t } = useLocale();
-  const form = useForm({
-    defaultValues: { name: initialName },
-    resolver: zodResolver(skillFormSchema),
-  });
+  const { form, isDirty, guard } = nameForm;
   const saving = useAsyncAction(form.handleSubmit(({ name }) => onSubmit(name)));
   return (
-    <Sheet title={title} footer={<SaveButton label={t('common.save')} action={saving} />}>
+    <Sheet
+      title={title}
+      asksBeforeClosing={isDirty}
+      footer={<SaveButton label={t('common.save')} action={saving} />}
+    >
       <FormProvider {...form}>
         <FormTextField<{ name: string }>
           name="name"
@@ -37,6 +39,7 @@ export function SkillNameSheet({ title, initialName, onSubmit, children }: Skill
         />
       </FormProvider>
       {children}
+      <UnsavedChangesDialog guard={guard} />
     </Sheet>
   );
 }

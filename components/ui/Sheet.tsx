@@ -30,6 +30,8 @@ interface SheetProps {
   /** Stays visible above the keyboard while the content scrolls. */
   footer?: ReactNode;
   isDismissible?: boolean;
+  /** A leave guard may keep the sheet open, so a drag returns it to its position. */
+  asksBeforeClosing?: boolean;
   children: ReactNode;
 }
 
@@ -39,7 +41,15 @@ function closeSheet() {
 
 /** The content of a route in the (sheets) group. */
 export function Sheet(props: SheetProps) {
-  const { title, subtitle, leading, footer, isDismissible = true, children } = props;
+  const {
+    title,
+    subtitle,
+    leading,
+    footer,
+    isDismissible = true,
+    asksBeforeClosing,
+    children,
+  } = props;
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
 
@@ -57,8 +67,9 @@ export function Sheet(props: SheetProps) {
     },
     onDeactivate: ({ translationY, velocityY }) => {
       'worklet';
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(closeSheet);
-      else offsetY.set(withTiming(0, SLIDE_TIMING));
+      const isDismissal = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+      if (isDismissal) scheduleOnRN(closeSheet);
+      if (!isDismissal || asksBeforeClosing) offsetY.set(withTiming(0, SLIDE_TIMING));
     },
   });
 
